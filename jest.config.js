@@ -1,0 +1,85 @@
+const fs = require('node:fs');
+const path = require('node:path');
+
+const esmPackages = [
+  'music-metadata',
+  'strtok3',
+  'token-types',
+  'uint8array-extras',
+  'win-guid',
+  'media-typer',
+  'content-type',
+  '@borewit',
+  '@exodus',
+];
+const nativePackages = [
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  'standard-navigation',
+  '@shopify/flash-list',
+];
+const transformOnly = (packages) => [`/node_modules/(?!.*(${packages.join('|')}))`];
+
+// The bundler makes the same replacement; see metro.config.js.
+const fileType = { '^file-type$': '<rootDir>/src/core/library/tags/fileType.ts' };
+
+/** `tests/phone/models/NAME.ts` stands in for the native package NAME (`+` spells a slash). */
+const nativeModels = Object.fromEntries(
+  fs
+    .readdirSync(path.join(__dirname, 'tests/phone/models'))
+    .filter((file) => file.endsWith('.ts'))
+    .map((file) => [
+      `^${path.parse(file).name.replaceAll('+', '/')}$`,
+      `<rootDir>/tests/phone/models/${file}`,
+    ]),
+);
+
+const babel = (platform) => [
+  'babel-jest',
+  {
+    presets: ['babel-preset-expo'],
+    plugins: ['dynamic-import-node'],
+    caller: { name: 'metro', bundler: 'metro', platform },
+  },
+];
+
+const phone = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: ['<rootDir>/tests/phone/**/*.test.{ts,tsx}'],
+  testPathIgnorePatterns: [`\\.${platform === 'ios' ? 'android' : 'ios'}\\.test\\.`],
+  resolver: '<rootDir>/tests/phone/resolver.js',
+  setupFiles: [
+    'react-native-gesture-handler/jestSetup',
+    '@shopify/flash-list/jestSetup',
+    '<rootDir>/tests/phone/setup.ts',
+  ],
+  transform: { '\\.[jt]sx?$': babel(platform) },
+  transformIgnorePatterns: transformOnly([...esmPackages, ...nativePackages]),
+  moduleNameMapper: {
+    ...fileType,
+    ...nativeModels,
+    '^lucide-react-native/icons/(.*)$':
+      '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
+  },
+});
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      displayName: 'core',
+      testEnvironment: 'node',
+      testEnvironmentOptions: { customExportConditions: ['node', 'require', 'module-sync'] },
+      testMatch: ['<rootDir>/{src,tools,tests/node}/**/*.test.ts'],
+      transform: { '\\.m?[jt]s$': '<rootDir>/tests/esbuildTransform.js' },
+      transformIgnorePatterns: transformOnly(esmPackages),
+      moduleNameMapper: fileType,
+    },
+    phone('ios'),
+    phone('android'),
+  ],
+};

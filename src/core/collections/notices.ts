@@ -1,0 +1,1 @@
+export type CollectionsNotice = { kind: 'removedFromPlaylist'; title: string };

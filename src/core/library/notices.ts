@@ -1,0 +1,1 @@
+export type LibraryNotice = { kind: 'songsRemoved'; count: number };

@@ -1,0 +1,1 @@
+export type SpotifyNotice = { kind: 'streamingRefused'; reason: string };
