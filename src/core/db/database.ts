@@ -1,4 +1,5 @@
 import { Emitter } from '../emitter';
+import { storageProblemOf } from './storageProblem';
 
 export type SqlValue = string | number | null | Uint8Array;
 
@@ -46,10 +47,13 @@ export class Transaction implements Reader {
 export class Database implements Reader {
   private readonly statements: Transaction;
   private readonly changes = new Emitter<readonly Topic[]>();
+  private readonly damage = new Emitter<unknown>();
   private lastTurn: Promise<unknown> = Promise.resolve();
 
   /** Fires once a write is stored. */
   readonly onChange = this.changes.subscribe;
+  /** Launch reads too little of the file to find all damage, so any statement may be the first. */
+  readonly onDamage = this.damage.subscribe;
 
   constructor(private readonly connection: SqlConnection) {
     this.statements = new Transaction(connection);
@@ -90,7 +94,9 @@ export class Database implements Reader {
 
   private inTurn<Result>(task: () => Promise<Result>): Promise<Result> {
     const turn = this.lastTurn.then(task);
-    this.lastTurn = turn.catch(() => undefined);
+    this.lastTurn = turn.catch((error: unknown) => {
+      if (storageProblemOf(error) === 'damaged') this.damage.emit(error);
+    });
     return turn;
   }
 }
