@@ -57,6 +57,7 @@ const phone = (platform) => ({
     '@shopify/flash-list/jestSetup',
     '<rootDir>/tests/phone/setup.ts',
   ],
+  setupFilesAfterEnv: ['<rootDir>/tests/phone/eachTest.ts'],
   transform: { '\\.[jt]sx?$': babel(platform) },
   transformIgnorePatterns: transformOnly([...esmPackages, ...nativePackages]),
   moduleNameMapper: {

@@ -1,0 +1,4 @@
+import { registerRootComponent } from 'expo';
+import { launchApp } from './src/App';
+
+registerRootComponent(launchApp().Root);
