@@ -10,7 +10,7 @@ const esmPackages = [
   'media-typer',
   'content-type',
   '@borewit',
-  '@exodus',
+  'ensure-string',
 ];
 const nativePackages = [
   'react-native',
