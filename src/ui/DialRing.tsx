@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+import { useColors } from './theme';
+
+const MARKS = 48;
+
+function marks(radius: number, from: number, to: number): string {
+  let path = '';
+  for (let mark = from; mark < to; mark++) {
+    const angle = (mark / MARKS) * 2 * Math.PI;
+    const at = (distance: number) =>
+      `${(radius + distance * Math.sin(angle)).toFixed(2)} ${(radius - distance * Math.cos(angle)).toFixed(2)}`;
+    path += `M${at(radius - 8)}L${at(radius - (mark % 4 === 0 ? 1 : 5))}`;
+  }
+  return path;
+}
+
+interface Props {
+  size: number;
+  /** The share of the marks that is lit, clockwise from the top. */
+  lit?: number;
+  children?: ReactNode;
+}
+
+/** The ring of marks around a tuning knob. */
+export function DialRing({ size, lit = 0, children }: Props) {
+  const colors = useColors();
+  const litMarks = Math.round(lit * MARKS);
+  return (
+    <View style={[styles.ring, { width: size, height: size }]}>
+      <View aria-hidden style={styles.marks}>
+        <Svg width={size} height={size} strokeLinecap="round">
+          <Path d={marks(size / 2, litMarks, MARKS)} stroke={colors.tick} strokeWidth={1.25} />
+          <Path d={marks(size / 2, 0, litMarks)} stroke={colors.accent} strokeWidth={2} />
+        </Svg>
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  ring: { alignItems: 'center', justifyContent: 'center' },
+  marks: { position: 'absolute', pointerEvents: 'none' },
+});

@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text } from './Text';
+import { space } from './tokens';
+
+interface Props {
+  title: string;
+  /** A sentence under the rows. */
+  note?: string;
+  /** At the end of the title's line. */
+  trailing?: ReactNode;
+  children?: ReactNode;
+}
+
+/** A titled group of rows, in Settings, Search or on Home. */
+export function Section({ title, note, trailing, children }: Props) {
+  return (
+    <View style={styles.section}>
+      <View style={styles.titleLine}>
+        <Text variant="heading" heading={2} style={styles.title}>
+          {title}
+        </Text>
+        {trailing}
+      </View>
+      {children}
+      {note ? (
+        <Text variant="detail" tone="secondary" style={styles.note}>
+          {note}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { marginTop: space.xl },
+  titleLine: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingHorizontal: space.margin,
+    marginBottom: space.sm,
+  },
+  title: { flex: 1 },
+  note: { paddingHorizontal: space.margin, marginTop: space.xs },
+});

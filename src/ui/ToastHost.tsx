@@ -1,0 +1,88 @@
+import { useEffect, useId } from 'react';
+import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { Text } from './Text';
+import { PaletteContext, useColors } from './theme';
+import { dismissToast, registerToastHost, toastStore, type Toast } from './toasts';
+import { palettes, radius, size, space } from './tokens';
+import { Button } from './Button';
+
+const SHORTEST_MS = 4000;
+const WITH_ACTION_MS = 8000;
+const READING_MS_PER_LETTER = 70;
+
+/** Shows toasts `bottom` above the lower edge of its parent. */
+export function ToastHost({ bottom }: { bottom: number }) {
+  const host = useId();
+  useEffect(() => registerToastHost(host), [host]);
+  const toasts = useStore(toastStore, (state) =>
+    state.hosts.at(-1) === host ? state.toasts : null,
+  );
+  const inverse = useColors() === palettes.dark ? palettes.light : palettes.dark;
+  return (
+    <View role="status" aria-live="polite" style={[styles.host, { bottom }]}>
+      <PaletteContext value={inverse}>
+        {toasts?.map((toast) => (
+          <ToastCard key={toast.id} {...toast} />
+        ))}
+      </PaletteContext>
+    </View>
+  );
+}
+
+function ToastCard({ id, text, action }: Toast & { id: number }) {
+  const colors = useColors();
+  const shownMs = Math.max(
+    action ? WITH_ACTION_MS : SHORTEST_MS,
+    text.length * READING_MS_PER_LETTER,
+  );
+
+  useEffect(() => {
+    // iOS has no live regions.
+    if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(text);
+    const timer = setTimeout(() => dismissToast(id), shownMs);
+    return () => clearTimeout(timer);
+  }, [id, text, shownMs]);
+
+  return (
+    <View style={[styles.card, { backgroundColor: colors.raised }]}>
+      <View style={styles.words}>
+        <Text variant="detail" numberOfLines={5}>
+          {text}
+        </Text>
+      </View>
+      {action && (
+        <Button
+          kind="quiet"
+          label={action.label}
+          onPress={() => {
+            dismissToast(id);
+            action.onPress();
+          }}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  host: {
+    position: 'absolute',
+    left: space.md,
+    right: space.md,
+    alignItems: 'center',
+    gap: space.sm,
+    pointerEvents: 'box-none',
+  },
+  // Presses pass through the words, so a toast never blocks the control beneath it.
+  card: {
+    maxWidth: '100%',
+    minHeight: size.target,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: space.xs,
+    borderRadius: radius.md,
+    pointerEvents: 'box-none',
+  },
+  words: { flexShrink: 1, maxWidth: 480, padding: space.md, pointerEvents: 'none' },
+});

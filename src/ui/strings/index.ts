@@ -1,0 +1,20 @@
+import * as browse from './browse';
+import * as collections from './collections';
+import { common } from './common';
+import * as library from './library';
+import * as playback from './playback';
+import * as player from './player';
+import * as spotify from './spotify';
+import * as voice from './voice';
+
+/** Every word that the listener reads or hears. */
+export const strings = {
+  common,
+  ...browse,
+  ...collections,
+  ...library,
+  ...playback,
+  ...player,
+  ...spotify,
+  ...voice,
+};
