@@ -1,1 +1,6 @@
-export type SpotifyNotice = { kind: 'streamingRefused'; reason: string };
+import type { SpotifyProblem } from './problem';
+
+export type SpotifyNotice =
+  | { kind: 'spotifyTrackSkipped'; title: string; problem: SpotifyProblem }
+  | { kind: 'spotifyTracksSkipped'; problem: SpotifyProblem }
+  | { kind: 'spotifyCommandFailed'; problem: SpotifyProblem };
