@@ -1,6 +1,7 @@
 import dayjs from 'dayjs';
 import type { SignInProblem } from '../../core/spotify/account/account';
 import type { SpotifyNotice } from '../../core/spotify/notices';
+import type { NoticeTexts } from './noticeTexts';
 
 export const spotify = {
   name: 'Spotify',
@@ -32,17 +33,12 @@ export function spotifyProblemText(problem: SignInProblem): string {
   }
 }
 
-export function spotifyNoticeText(notice: SpotifyNotice): string {
-  const why = spotifyProblemText(notice.problem);
-  switch (notice.kind) {
-    case 'spotifyTrackSkipped':
-      return `Skipped “${notice.title}”. ${why}`;
-    case 'spotifyTracksSkipped':
-      return `Skipping Spotify songs. ${why}`;
-    case 'spotifyCommandFailed':
-      return `Could not control Spotify. ${why}`;
-  }
-}
+export const spotifyNotices: NoticeTexts<SpotifyNotice> = {
+  spotifyTrackSkipped: ({ title, problem }) => `Skipped “${title}”. ${spotifyProblemText(problem)}`,
+  spotifyTracksSkipped: ({ problem }) => `Skipping Spotify songs. ${spotifyProblemText(problem)}`,
+  spotifyCommandFailed: ({ problem }) =>
+    `Could not control Spotify. ${spotifyProblemText(problem)}`,
+};
 
 /** Rounded up to the minute, so that the wait is over at the time shown. */
 function timeOf(until: number): string {
