@@ -1,0 +1,45 @@
+export type NameKind = 'track' | 'album' | 'artist' | 'playlist' | 'folder' | 'genre';
+
+/** How the listener wants something played. */
+export interface PlayManner {
+  shuffle?: boolean;
+  /** After the current song, keeping the queue. */
+  next?: boolean;
+}
+
+export interface PlayName extends PlayManner {
+  intent: 'play';
+  /** The name in each of the recogniser's alternatives, best first. */
+  phrases: string[];
+  only?: NameKind[];
+  /** Alternatives that hold no command, whole: their "play" may have been misheard. */
+  garbled?: string[];
+}
+
+export interface PlayList extends PlayManner {
+  intent: 'play';
+  list: 'favorites' | 'songs';
+}
+
+export type View = 'lyrics' | 'queue' | 'player' | 'handsBusy';
+
+export type Command =
+  | PlayName
+  | PlayList
+  | { intent: 'pause' | 'resume' | 'next' | 'previous' | 'startOver' }
+  | { intent: 'volumeUp' | 'volumeDown' | 'mute' | 'unmute' }
+  | { intent: 'whatsPlaying' | 'undo' | 'cancel' | 'help' | 'unknown' }
+  | { intent: 'find'; query: string }
+  | { intent: 'addToPlaylist'; name: string }
+  | { intent: 'shuffle' | 'favorite'; on: boolean }
+  | { intent: 'repeat'; mode: 'off' | 'all' | 'one' }
+  | { intent: 'seek'; byMs: number }
+  | { intent: 'sleep'; after: number | 'endOfSong' | 'never' }
+  | { intent: 'speed'; to: number | 'faster' | 'slower' }
+  | { intent: 'show'; view: View };
+
+export type Intent = Command['intent'];
+
+export const UNKNOWN: Command = { intent: 'unknown' };
+
+export const isPlayName = (command: Command): command is PlayName => 'phrases' in command;
