@@ -7,6 +7,8 @@ import { toConnection } from './sqliteConnection';
 const HANDOVER_MS = 2000;
 const RETRY_MS = 50;
 
+const FILE_NAME_KEY = 'databaseFile';
+
 let holdsLock = false;
 
 /** Only one tab can have the database open. The lock is held until this one closes. */
@@ -25,7 +27,7 @@ function claimForThisTab(): Promise<void> {
 
 async function openOnceReleased(deadline: number): Promise<SqlConnection> {
   try {
-    return toConnection(await openDatabaseAsync('music.db'));
+    return toConnection(await openDatabaseAsync(localStorage.getItem(FILE_NAME_KEY) ?? 'music.db'));
   } catch (error) {
     if (storageProblemOf(error) !== 'inUse' || Date.now() > deadline) throw error;
     await new Promise((resolve) => setTimeout(resolve, RETRY_MS));
@@ -40,4 +42,9 @@ export async function openSqlite(): Promise<SqlConnection> {
   // Not awaited: Firefox asks the listener first.
   void navigator.storage.persist();
   return openOnceReleased(Date.now() + HANDOVER_MS);
+}
+
+/** A database cannot be renamed here, so the next one gets another name. */
+export async function setSqliteAside(): Promise<void> {
+  localStorage.setItem(FILE_NAME_KEY, `music-${Date.now()}.db`);
 }

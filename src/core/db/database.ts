@@ -1,5 +1,5 @@
 import { Emitter } from '../emitter';
-import { storageProblemOf } from './storageProblem';
+import { StorageError, storageProblemOf } from './storageProblem';
 
 export type SqlValue = string | number | null | Uint8Array;
 
@@ -48,11 +48,12 @@ export class Database implements Reader {
   private readonly statements: Transaction;
   private readonly changes = new Emitter<readonly Topic[]>();
   private readonly damage = new Emitter<unknown>();
+  private damageFound = false;
   private lastTurn: Promise<unknown> = Promise.resolve();
 
   /** Fires once a write is stored. */
   readonly onChange = this.changes.subscribe;
-  /** Launch reads too little of the file to find all damage, so any statement may be the first. */
+  /** Fires once, with the file closed. Launch reads too little of it to find all damage. */
   readonly onDamage = this.damage.subscribe;
 
   constructor(private readonly connection: SqlConnection) {
@@ -88,15 +89,24 @@ export class Database implements Reader {
     return result;
   }
 
-  close(): Promise<void> {
-    return this.inTurn(() => this.connection.close());
+  async close(): Promise<void> {
+    if (!this.damageFound) await this.inTurn(() => this.connection.close());
   }
 
   private inTurn<Result>(task: () => Promise<Result>): Promise<Result> {
-    const turn = this.lastTurn.then(task);
-    this.lastTurn = turn.catch((error: unknown) => {
-      if (storageProblemOf(error) === 'damaged') this.damage.emit(error);
+    const turn = this.lastTurn.then(() => {
+      if (this.damageFound) throw new StorageError('damaged');
+      return task();
     });
+    this.lastTurn = turn.catch((error: unknown) => this.stopIfDamaged(error));
     return turn;
+  }
+
+  /** Writing on to a damaged file could destroy what can still be rescued from it. */
+  private async stopIfDamaged(error: unknown): Promise<void> {
+    if (this.damageFound || storageProblemOf(error) !== 'damaged') return;
+    this.damageFound = true;
+    await this.connection.close().catch(() => undefined);
+    this.damage.emit(error);
   }
 }

@@ -28,7 +28,7 @@ export async function openDatabase(
     }
     return db;
   } catch (error) {
-    await connection.close();
+    await db.close();
     throw error;
   }
 }

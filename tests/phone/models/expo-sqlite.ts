@@ -5,6 +5,7 @@ import path from 'node:path';
 import { DatabaseSync, type SQLInputValue } from 'node:sqlite';
 import type * as Expo from 'expo-sqlite';
 import { Platform } from 'react-native';
+import { onQuit, onReset } from '../support/phone';
 
 /** ios/SQLiteModule.swift:28, and defaultDatabaseDirectory in android/…/SQLiteModule.kt. */
 export const defaultDatabaseDirectory =
@@ -41,21 +42,19 @@ export const sqliteModel = {
   setDiskFull(full: boolean) {
     for (const sqlite of connections) sqlite.exec(`PRAGMA max_page_count = ${full ? 1 : 2 ** 30}`);
   },
-
-  /** The process dies: what was committed stays, an open transaction is lost. */
-  kill() {
-    for (const sqlite of connections) sqlite.close();
-    connections.clear();
-  },
-
-  /** A fresh install. */
-  reset() {
-    sqliteModel.kill();
-    if (disk) fs.rmSync(disk, { recursive: true });
-    disk = null;
-    sqliteModel.opened = [];
-  },
 };
+
+// What was committed stays; an open transaction is lost.
+onQuit(() => {
+  for (const sqlite of connections) sqlite.close();
+  connections.clear();
+});
+
+onReset(() => {
+  if (disk) fs.rmSync(disk, { recursive: true });
+  disk = null;
+  sqliteModel.opened = [];
+});
 
 /** Native errors carry only text (ios/SQLiteResult.swift:7). */
 function native<Result>(call: () => Result): Result {

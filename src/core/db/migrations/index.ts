@@ -7,5 +7,5 @@ import { spotify } from './001/spotify';
 
 /** Entry N takes a database from version N to N + 1. A released entry never changes. */
 export const MIGRATIONS: readonly string[] = [
-  [settings, library, search, collections, playback, spotify].join('\n'),
+  [settings, library, collections, playback, spotify, search].join('\n'),
 ];
