@@ -1,0 +1,57 @@
+import type { Track } from './track';
+
+export type Access = 'granted' | 'denied' | 'notChosen';
+
+export type FileRef = Pick<Track, 'uri' | 'path'>;
+
+export interface ListedFile {
+  uri: string;
+  path: string;
+  /** Changes when the file does, and is known without opening it. Null when it cannot be read. */
+  stamp: string | null;
+  /** The length that the system's index gives, where there is one. */
+  durationMs?: number | null;
+}
+
+export interface Listing {
+  /** Takes the audio files in any number of parts. When it rejects, the listing ends likewise. */
+  add(files: ListedFile[]): Promise<void>;
+  /** Songs that the library knows below such a folder are not taken for missing. */
+  skipFolder(path: string, reason: 'unreadable' | 'tooDeep'): void;
+}
+
+export interface OpenFile {
+  size: number;
+  /** Never asked for bytes past the end. */
+  read(position: number, length: number): Promise<Uint8Array>;
+  close(): void;
+}
+
+export class FileUnavailable extends Error {
+  constructor(override readonly cause: 'missing' | 'denied') {
+    super(`The file is unavailable: ${cause}.`);
+  }
+}
+
+export type AudioFormat =
+  'mp3' | 'aac' | 'alac' | 'flac' | 'vorbis' | 'opus' | 'wav' | 'aiff' | 'wma';
+
+/** Where the listener's files are. Opening a file that is not there rejects with FileUnavailable. */
+export interface MusicSource {
+  /** How the listener lets us in: a system permission, importing copies, or choosing a folder. */
+  kind: 'permission' | 'import' | 'folder';
+  /** Never prompts. `name` is that of the chosen folder. */
+  status(): Promise<{ access: Access; name: string | null }>;
+  /** Prompts, where there is something to ask. */
+  requestAccess(): Promise<void>;
+  /** Lets the listener import files or choose another folder. */
+  addMusic(): Promise<void>;
+  /** Rejects when the list may be incomplete. */
+  list(listing: Listing): Promise<void>;
+  read(file: FileRef): Promise<OpenFile>;
+  /** A cover or lyrics file by its path. Null when there is none, or when we may not read it. */
+  readCompanion(path: string): Promise<OpenFile | null>;
+  /** An address that the audio output can play. */
+  open(file: FileRef): Promise<{ url: string; release(): void }>;
+  canPlay(format: AudioFormat): boolean;
+}

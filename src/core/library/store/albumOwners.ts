@@ -1,0 +1,49 @@
+import { fold } from '../../search/fold';
+import { folderOf, nameOf } from '../paths';
+
+const DISC_FOLDER = /^(cd|dis[ck]|dvd)\s*[-_.]?\s*\d+\b/i;
+
+/** The folder that holds a file's whole album: the one above "CD 2". */
+export function albumFolderOf(path: string): string {
+  const folder = folderOf(path);
+  return DISC_FOLDER.test(nameOf(folder)) ? folderOf(folder) : folder;
+}
+
+/** Songs that share an album title and a folder. Usually that is one album. */
+export const albumGroupOf = (album: string, path: string) =>
+  `${albumFolderOf(path)}\n${fold(album)}`;
+
+export interface GroupMember {
+  albumArtist: string | null;
+  firstArtist: string;
+  path: string;
+  discNumber: number | null;
+  trackNumber: number | null;
+}
+
+/** Two songs by different artists that both claim to be track 1 are on different albums. */
+function positionsCollide(members: GroupMember[]): boolean {
+  const artistAt = new Map<string, string>();
+  return members.some(({ path, discNumber, trackNumber, firstArtist }) => {
+    if (trackNumber === null) return false;
+    const position = `${folderOf(path)}\n${discNumber ?? 1}\n${trackNumber}`;
+    const other = artistAt.get(position) ?? firstArtist;
+    artistAt.set(position, firstArtist);
+    return other !== firstArtist;
+  });
+}
+
+/** Says whose album each song of one group is on. Null stands for a compilation. */
+export function albumOwners(members: GroupMember[]): (member: GroupMember) => string | null {
+  const tagged = new Map(
+    members.flatMap(({ albumArtist }) => (albumArtist ? [[fold(albumArtist), albumArtist]] : [])),
+  );
+  const [onlyTagged = null] = tagged.values();
+  const oneArtist = new Set(members.map(({ firstArtist }) => firstArtist)).size === 1;
+  const severalAlbums = tagged.size > 1 || positionsCollide(members);
+  return ({ albumArtist, firstArtist }) => {
+    if (albumArtist) return albumArtist;
+    if (severalAlbums) return firstArtist;
+    return onlyTagged ?? (oneArtist ? firstArtist : null);
+  };
+}
