@@ -1,4 +1,5 @@
 import { registerRootComponent } from 'expo';
 import { launchApp } from './src/App';
+import { finishSignInPopup } from './src/platform/spotify/consentPage';
 
-registerRootComponent(launchApp().Root);
+if (!finishSignInPopup()) registerRootComponent(launchApp().Root);

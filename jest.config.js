@@ -63,6 +63,7 @@ const phone = (platform) => ({
   moduleNameMapper: {
     ...fileType,
     ...nativeModels,
+    '/modules/hands-free$': '<rootDir>/tests/phone/support/handsFreeModel.ts',
     '^lucide-react-native/icons/(.*)$':
       '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
   },

@@ -4,8 +4,12 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { createStore, useStore } from 'zustand';
 import { createApp, type MusicApp } from './core/createApp';
 import { openPorts } from './platform';
+import { keepAvailableOffline } from './platform/offline';
 import { AppContext } from './screens/appContext';
+import { Shell } from './screens/shell/Shell';
 import { createQueryClient } from './screens/useLiveQuery';
+import { loadFonts } from './ui/fonts';
+import { ThemeProvider } from './ui/ThemeProvider';
 
 type Launch = { state: 'opening' } | { state: 'open'; app: MusicApp; queries: QueryClient };
 
@@ -14,7 +18,8 @@ export function launchApp() {
   const launch = createStore<Launch>(() => ({ state: 'opening' }));
 
   async function start() {
-    const app = await createApp(await openPorts());
+    const [app] = await Promise.all([openPorts().then(createApp), loadFonts()]);
+    keepAvailableOffline();
     launch.setState({ state: 'open', app, queries: createQueryClient(app.db) });
     return app;
   }
@@ -24,11 +29,15 @@ export function launchApp() {
     return (
       <GestureHandlerRootView>
         <SafeAreaProvider>
-          {current.state === 'open' && (
-            <AppContext value={current.app}>
-              <QueryClientProvider client={current.queries}></QueryClientProvider>
-            </AppContext>
-          )}
+          <ThemeProvider>
+            {current.state === 'open' && (
+              <AppContext value={current.app}>
+                <QueryClientProvider client={current.queries}>
+                  <Shell />
+                </QueryClientProvider>
+              </AppContext>
+            )}
+          </ThemeProvider>
         </SafeAreaProvider>
       </GestureHandlerRootView>
     );

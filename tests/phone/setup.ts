@@ -11,3 +11,5 @@ jest.mock(
 // Waiting for something must not skip time ahead, and clean-up has to precede switching off.
 process.env.RNTL_SKIP_AUTO_DETECT_FAKE_TIMERS = 'true';
 process.env.RNTL_SKIP_AUTO_CLEANUP = 'true';
+
+process.env.EXPO_PUBLIC_SPOTIFY_STAND_IN = '1';

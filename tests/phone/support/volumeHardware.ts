@@ -1,0 +1,52 @@
+import { Platform } from 'react-native';
+import { Emitter } from '../../../src/core/emitter';
+import { onReset, phone } from './phone';
+
+const initial = () => ({ maxStep: Platform.OS === 'ios' ? 16 : 15, step: 6 });
+
+export const levelChanges = new Emitter<{ previous: number; value: number }>();
+export const keyEvents = new Emitter<{ down: boolean; repeatCount: number }>();
+
+function keyDown(repeatCount: number) {
+  // An app gets key events only while it is on screen.
+  if (!phone.isLocked()) keyEvents.emit({ down: true, repeatCount });
+  volume.set(Math.floor(volume.step) + 1);
+}
+
+function keyUp() {
+  if (!phone.isLocked()) keyEvents.emit({ down: false, repeatCount: 0 });
+}
+
+/** The phone's media volume and its Volume Up button. */
+export const volume = {
+  ...initial(),
+  set(step: number) {
+    const previous = volume.step;
+    volume.step = Math.max(0, Math.min(volume.maxStep, step));
+    // Nothing is announced at the maximum.
+    if (volume.step !== previous) levelChanges.emit({ previous, value: volume.step });
+  },
+  async press() {
+    keyDown(0);
+    await phone.advance(50);
+    keyUp();
+  },
+  async doublePress() {
+    await volume.press();
+    await phone.advance(100);
+    await volume.press();
+    await phone.advance(700);
+  },
+  async hold() {
+    keyDown(0);
+    await phone.advance(400);
+    for (let repeatCount = 1; repeatCount < 6; repeatCount++) {
+      keyDown(repeatCount);
+      await phone.advance(50);
+    }
+    keyUp();
+    await phone.advance(700);
+  },
+};
+
+onReset(() => Object.assign(volume, initial()));
