@@ -1,3 +1,4 @@
+import { Directory } from 'expo-file-system';
 import { defaultDatabaseDirectory, openDatabaseAsync } from 'expo-sqlite';
 import type { SqlConnection } from '../core/db/database';
 import { toConnection } from './sqliteConnection';
@@ -13,4 +14,9 @@ const directory = () =>
 
 export async function openSqlite(): Promise<SqlConnection> {
   return toConnection(await openDatabaseAsync(FILE_NAME, {}, directory()));
+}
+
+/** Renames the whole folder, so that the file and its journal stay together. */
+export async function setSqliteAside(): Promise<void> {
+  new Directory(`file://${encodeURI(directory())}`).rename(`SQLite-damaged-${Date.now()}`);
 }

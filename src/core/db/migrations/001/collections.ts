@@ -23,6 +23,7 @@ CREATE TABLE playlists (
   name TEXT NOT NULL,
   -- SQLite ignores the case of ASCII letters only.
   name_key TEXT NOT NULL UNIQUE,
+  sort_key TEXT NOT NULL DEFAULT '',
   created_at INTEGER NOT NULL,
   updated_at INTEGER NOT NULL
 );
