@@ -13,7 +13,7 @@ const allIcons = {
 };
 
 module.exports = defineConfig([
-  { ignores: ['dist', '.expo', 'android', 'ios', 'test-results', 'playwright-report'] },
+  { ignores: ['bin', 'dist', '.expo', 'android', 'ios', 'test-results', 'playwright-report'] },
   expo,
   tseslint.configs.strict,
   {
