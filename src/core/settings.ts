@@ -1,6 +1,6 @@
 import * as z from 'zod/mini';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import type { Database, Transaction } from './db/database';
+import type { Database, Reader, Transaction } from './db/database';
 
 export const SORT_ORDERS = ['title', 'artist', 'year', 'added', 'plays'] as const;
 export type SortOrder = (typeof SORT_ORDERS)[number];
@@ -39,7 +39,7 @@ export const DEFAULT_SETTINGS: SettingValues = {
 };
 
 /** Only the settings that the listener has changed. */
-export async function readChangedSettings(db: Database): Promise<Partial<SettingValues>> {
+export async function readChangedSettings(db: Reader): Promise<Partial<SettingValues>> {
   const rows = await db.all<{ name: string; value: string }>('SELECT name, value FROM settings');
   const stored = Object.fromEntries(rows.map(({ name, value }) => [name, JSON.parse(value)]));
   return z.partial(settingsSchema).parse(stored);

@@ -27,6 +27,7 @@ export function createQueryClient(db: Database): QueryClient {
     defaultOptions: {
       // The data is local: it needs no network, and goes stale only through a write.
       queries: { networkMode: 'always', staleTime: Infinity, gcTime: 30_000, retry: false },
+      mutations: { networkMode: 'always' },
     },
   });
   db.onChange(async (changed) => {
