@@ -1,4 +1,5 @@
 import type { Transaction } from '../db/database';
+import { sortKey } from '../library/sortKey';
 import type { Track } from '../library/track';
 
 /** A track as Spotify describes it, before it has a row of its own. */
@@ -15,14 +16,16 @@ export async function storeStreamingTrack(
 ): Promise<Track> {
   const { uri, title, artist, album, durationMs, artwork, link } = found;
   const row = await tx.first<{ id: number }>(
-    `INSERT INTO tracks (source, uri, title, artist, album, duration_ms, artwork, link, added_at)
-     VALUES ('stream', ?, ?, ?, ?, ?, ?, ?, ?)
+    `INSERT INTO tracks
+       (source, uri, title, artist, album, duration_ms, artwork, link, added_at, sort_key, artist_sort_key)
+     VALUES ('stream', ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)
      ON CONFLICT (uri) WHERE source = 'stream' DO UPDATE SET
        title = excluded.title, artist = excluded.artist, album = excluded.album,
        duration_ms = excluded.duration_ms, artwork = excluded.artwork, link = excluded.link,
-       added_at = excluded.added_at, visible = 1
+       added_at = excluded.added_at, sort_key = excluded.sort_key,
+       artist_sort_key = excluded.artist_sort_key
      RETURNING id`,
-    [uri, title, artist, album, durationMs, artwork, link, now],
+    [uri, title, artist, album, durationMs, artwork, link, now, sortKey(title), sortKey(artist)],
   );
   if (!row) throw new Error(`The track ${uri} was not stored.`);
   return {
@@ -43,7 +46,7 @@ export async function forgetStreamingTracks(tx: Transaction, before: number): Pr
   await tx.run(
     `UPDATE tracks
      SET uri = 'forgotten:' || id, title = '', artist = '', album = NULL, artwork = NULL,
-       link = NULL, visible = 0
+       link = NULL, sort_key = '', artist_sort_key = '', visible = 0
      WHERE source = 'stream' AND visible = 1 AND added_at <= ?
        AND id NOT IN (SELECT track_id FROM favorites)
        AND id NOT IN (SELECT track_id FROM playlist_entries)
