@@ -17,13 +17,27 @@ const idOf = (name: string) => createHash('sha256').update(name).digest('hex').s
 
 export function song(title: string, details: Partial<Song> = {}): Song {
   const { artist = 'The Stand-Ins', album = 'Loopback' } = details;
-  return { id: idOf(`${title}/${artist}/${album}`), title, artist, album, durationMs: 200_000, ...details };
+  return {
+    id: idOf(`${title}/${artist}/${album}`),
+    title,
+    artist,
+    album,
+    durationMs: 200_000,
+    ...details,
+  };
 }
 
 /** All invented. Twenty-four have "blue" in the title, which makes three pages. */
 const ALBUMS = [
   ['Paper Satellites', 'Low Orbit', 'Blue Static', 'Cobalt Blue', 'Signal Fires', 'Blue Apogee'],
-  ['The Night Ferries', 'Crossing', 'Blue Wake', 'Last Boat Home', 'Navy Blue Morning', 'Blue Buoy'],
+  [
+    'The Night Ferries',
+    'Crossing',
+    'Blue Wake',
+    'Last Boat Home',
+    'Navy Blue Morning',
+    'Blue Buoy',
+  ],
   ['Tin Orchard', 'Windfall', 'Blue Plums', 'Ladder Song', 'Blue Smoke Rising', 'Frost Blue'],
   ['Velvet Abacus', 'Long Division', 'Blue Remainder', 'Carry the One', 'Ink Blue', 'Blue Ledger'],
   ['Glass Marmot', 'Treeline', 'Blue Scree', 'Thin Air Waltz', 'Glacier Blue', 'Blue Gentian'],
@@ -34,7 +48,9 @@ const ALBUMS = [
 
 export class Catalogue {
   songs: Song[] = ALBUMS.flatMap(([artist, album, ...titles]) =>
-    titles.map((title) => song(title, { artist, album, durationMs: 130_000 + title.length * 6000 })),
+    titles.map((title) =>
+      song(title, { artist, album, durationMs: 130_000 + title.length * 6000 }),
+    ),
   );
 
   constructor(private readonly origin: () => string) {}

@@ -14,7 +14,10 @@ const ACTIONS: Record<string, { label: string; run(standIn: SpotifyStandIn): voi
     label: 'Play something else',
     run: ({ player }) => player.takeOver(song('Picked in Spotify')),
   },
-  offline: { label: 'Go offline or online', run: (standIn) => (standIn.offline = !standIn.offline) },
+  offline: {
+    label: 'Go offline or online',
+    run: (standIn) => (standIn.offline = !standIn.offline),
+  },
   revoke: { label: 'Revoke the grant', run: ({ accounts }) => accounts.revoke() },
 };
 

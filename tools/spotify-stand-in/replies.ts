@@ -15,7 +15,10 @@ export const json = (value: unknown, status = 200) =>
 export const text = (body: string, status = 200) => typed(status, 'text/plain', body);
 export const html = (body: string, status = 200) => typed(status, 'text/html', body);
 export const svg = (body: string) => typed(200, 'image/svg+xml', body);
-export const redirect = (to: string, status = 303): Reply => ({ status, headers: { Location: to } });
+export const redirect = (to: string, status = 303): Reply => ({
+  status,
+  headers: { Location: to },
+});
 
 export const apiError = (status: number, message: string, reason?: string) =>
   json({ error: { status, message, reason } }, status);

@@ -127,7 +127,8 @@ export class SpotifyStandIn {
 
   private answer(request: SeenRequest): Reply {
     const { route, authorization } = request;
-    const refusal = route.includes(' /v1/') && this.accounts.refusalOf(authorization, scopeFor(route));
+    const refusal =
+      route.includes(' /v1/') && this.accounts.refusalOf(authorization, scopeFor(route));
     try {
       return refusal || this.dispatch(request);
     } catch {

@@ -47,16 +47,19 @@ describe('connecting', () => {
   test.each([
     ['notRegistered', /^The user is not registered for this application/],
     ['ownerNotPremium', /^Active premium subscription required for the owner/],
-  ] as const)('gives the reason when sign-in works but the API refuses: %s', async (name, words) => {
-    const world = await startSpotify({ connected: false });
-    world.standIn.script(PROFILE, name);
-    await world.finish(world.spotify.account.connect());
-    expect(world.account()).toMatchObject({
-      status: 'none',
-      problem: { kind: 'refused', message: expect.stringMatching(words) },
-    });
-    expect(await world.platform.secrets.read()).toBeNull();
-  });
+  ] as const)(
+    'gives the reason when sign-in works but the API refuses: %s',
+    async (name, words) => {
+      const world = await startSpotify({ connected: false });
+      world.standIn.script(PROFILE, name);
+      await world.finish(world.spotify.account.connect());
+      expect(world.account()).toMatchObject({
+        status: 'none',
+        problem: { kind: 'refused', message: expect.stringMatching(words) },
+      });
+      expect(await world.platform.secrets.read()).toBeNull();
+    },
+  );
 
   test('a token reply that makes no sense links nothing', async () => {
     const world = await startSpotify({ connected: false });

@@ -8,7 +8,11 @@ const HOUR = 3_600_000;
 
 test('gives ten results a page until there are no more', async () => {
   const world = await startSpotify();
-  const pages = [await world.search('blue', 0), await world.search('blue', 10), await world.search('blue', 20)];
+  const pages = [
+    await world.search('blue', 0),
+    await world.search('blue', 10),
+    await world.search('blue', 20),
+  ];
   expect(pages.map(({ results, nextOffset }) => [results.length, nextOffset])).toEqual([
     [10, 10],
     [10, 20],

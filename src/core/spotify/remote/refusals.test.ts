@@ -43,7 +43,11 @@ test.each([
   await tryEach(world);
   expect(world.events()).toMatchObject(failures('track'));
   expect(world.told).toMatchObject(
-    SONGS.map(({ title }) => ({ kind: 'spotifyTrackSkipped', title, problem: { kind: 'refused' } })),
+    SONGS.map(({ title }) => ({
+      kind: 'spotifyTrackSkipped',
+      title,
+      problem: { kind: 'refused' },
+    })),
   );
 });
 

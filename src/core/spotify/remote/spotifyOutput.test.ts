@@ -120,15 +120,18 @@ describe('endings', () => {
     expect(world.events()).toEqual([ENDED, PLAYING]);
   });
 
-  test.each(['badGateway', 'malformed'] as const)('a failed read (%s) is no ending', async (name) => {
-    const world = await startSpotify();
-    await world.play(FIRST, 50_000);
-    world.standIn.script(STATE, name, 4);
-    await world.pass(16_000);
-    expect(world.events()).toEqual([]);
-    await world.pass(6000);
-    expect(world.events()).toEqual([ENDED]);
-  });
+  test.each(['badGateway', 'malformed'] as const)(
+    'a failed read (%s) is no ending',
+    async (name) => {
+      const world = await startSpotify();
+      await world.play(FIRST, 50_000);
+      world.standIn.script(STATE, name, 4);
+      await world.pass(16_000);
+      expect(world.events()).toEqual([]);
+      await world.pass(6000);
+      expect(world.events()).toEqual([ENDED]);
+    },
+  );
 
   test('with no network past the end, the queue is told of a failure, once', async () => {
     const world = await startSpotify();

@@ -79,7 +79,9 @@ export async function startSpotify({ connected = true } = {}) {
     /** Asks for the song, without letting any time pass. */
     async load(song: Song, { entryId = 1, positionMs = 0, play = true, chosen = false } = {}) {
       const track = await world.trackOf(song);
-      await network.finish(world.spotify.output.load({ entryId, track }, { positionMs, play, chosen }));
+      await network.finish(
+        world.spotify.output.load({ entryId, track }, { positionMs, play, chosen }),
+      );
     },
 
     /** Plays the song for two seconds, and forgets what was reported until then. */
