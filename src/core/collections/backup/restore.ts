@@ -3,7 +3,7 @@ import { setExcluded } from '../../library/store/folders';
 import { insertRows } from '../../library/store/jsonRows';
 import type { TrackId } from '../../library/track';
 import { fold } from '../../search/fold';
-import { writeSettings } from '../../settings';
+import { readChangedSettings, writeSettings } from '../../settings';
 import { trimHistory } from '../history';
 import { LIMITS } from '../limits';
 import { appendEntries, insertPlaylist, playlistIdNamed, storedTrackIds } from '../playlistRows';
@@ -108,7 +108,12 @@ async function mergeHistory(tx: Transaction, backup: BackupFile, trackIdOf: Trac
 }
 
 async function mergeSettings(tx: Transaction, { settings, excludedFolders }: BackupFile) {
-  await writeSettings(tx, settings);
+  const here = await readChangedSettings(tx);
+  const { sortOrders } = settings;
+  await writeSettings(tx, {
+    ...settings,
+    ...(sortOrders && { sortOrders: { ...here.sortOrders, ...sortOrders } }),
+  });
   for (const path of excludedFolders) {
     const excluded = await tx.first('SELECT 1 FROM folders WHERE path = ? AND excluded', [path]);
     if (!excluded) await setExcluded(tx, path, true);

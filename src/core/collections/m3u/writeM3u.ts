@@ -8,8 +8,8 @@ const LINE_BREAKS = /[\p{Cc}\u2028\u2029]/gu;
 const oneLine = (text: string) => text.replace(LINE_BREAKS, ' ');
 
 function locationOf({ path, uri }: M3uTrack): string {
-  const location = path ?? uri;
-  if (oneLine(location) !== location) return encodeURI(location);
+  const plain = path ?? uri;
+  const location = oneLine(plain) === plain ? plain : encodeURI(plain);
   // Else the line would be read as a comment, or lose its quotes.
   return /^\s*[#"]/.test(location) ? `./${location}` : location;
 }
