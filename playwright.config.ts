@@ -2,7 +2,6 @@ import { defineConfig } from '@playwright/test';
 
 export default defineConfig({
   testDir: 'e2e',
-  testIgnore: 'screenshots/**',
   globalSetup: './e2e/support/globalSetup.ts',
   fullyParallel: true,
   workers: 2,
@@ -10,4 +9,9 @@ export default defineConfig({
   timeout: 90_000,
   expect: { timeout: 15_000 },
   reporter: 'list',
+  projects: [
+    { name: 'app', testIgnore: ['screenshots/**', 'release/**'] },
+    { name: 'build', testMatch: 'release/build.setup.ts' },
+    { name: 'release', testMatch: 'release/*.spec.ts', dependencies: ['build'] },
+  ],
 });

@@ -38,6 +38,7 @@ export async function serve(directory: string, port: number): Promise<AppServer>
   return {
     url: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
     async close() {
+      if (!server.listening) return;
       server.close().closeAllConnections();
       await once(server, 'close');
     },
