@@ -145,6 +145,11 @@ test.each<[string, (text: string) => string, object]>([
     { field: 'playlists.0.songs' },
   ],
   ['one name twice', (text) => text.replace('"Empty"', '"run"'), { field: 'playlists.1.name' }],
+  [
+    'a quoted version',
+    (text) => text.replace('"version":1', '"version":"1"'),
+    { field: 'version' },
+  ],
   ['a wild setting', (text) => text.replace(':1.5', ':15'), { field: 'settings.playbackSpeed' }],
   ['a number for a title', (text) => text.replace('"Dawn"', '7'), { field: 'songs.0.title' }],
 ])('%s is refused with its cause and changes nothing', async (_, spoil, reason) => {

@@ -99,9 +99,16 @@ export type BackupFile = z.infer<typeof backupSchema>;
 export type BackupSong = BackupFile['songs'][number];
 export type LocalBackupSong = z.infer<typeof localSong>;
 
-const header = z.object({ format: z.literal(BACKUP_FORMAT), version: z.number() });
+const anyBackup = z.object({ format: z.literal(BACKUP_FORMAT) });
+const newerBackup = z.object({ version: z.number().check(z.gt(BACKUP_VERSION)) });
+
+/** More than fit in the largest real backup. Millions of empty ones would exhaust the memory. */
+const MAX_OBJECTS = 1_000_000;
 
 function parseJson(content: string): unknown {
+  if (content.split(/[{[]/, MAX_OBJECTS).length === MAX_OBJECTS) {
+    throw new Refusal({ cause: 'notBackup' });
+  }
   try {
     return JSON.parse(content);
   } catch {
@@ -127,9 +134,8 @@ function findContradiction(backup: BackupFile): string | undefined {
 export function readBackupFile(content: string): BackupFile {
   if (!content.includes(BACKUP_FORMAT)) throw new Refusal({ cause: 'notBackup' });
   const json = parseJson(content);
-  const version = header.safeParse(json).data?.version;
-  if (version === undefined) throw new Refusal({ cause: 'notBackup' });
-  if (version > BACKUP_VERSION) throw new Refusal({ cause: 'backupNewer' });
+  if (!anyBackup.safeParse(json).success) throw new Refusal({ cause: 'notBackup' });
+  if (newerBackup.safeParse(json).success) throw new Refusal({ cause: 'backupNewer' });
 
   const { data, error } = backupSchema.safeParse(json);
   const field = data ? findContradiction(data) : error.issues[0]?.path.join('.');
