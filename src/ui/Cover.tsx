@@ -1,9 +1,10 @@
-import { Image } from 'expo-image';
 import type { LucideIcon } from 'lucide-react-native';
-import { useState, type ReactNode } from 'react';
+import { useState } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
+import { isRemoteArtwork } from '../core/library/coverStore';
 import { useCoverUrl } from './coverUrls';
 import { fonts } from './fonts';
+import { Picture } from './Picture';
 import { useColors } from './theme';
 import { initialsOf, tileFor } from './tile';
 import { radius, size as sizes } from './tokens';
@@ -20,10 +21,11 @@ interface Props {
 
 export function Cover({ artwork, name, size = sizes.rowCover, round, icon }: Props) {
   const colors = useColors();
+  const url = useCoverUrl(artwork);
+  const [brokenUrl, setBrokenUrl] = useState<string>();
   // A streaming service's art must be shown whole, corners included.
-  const whole = artwork !== null && /^https?:/.test(artwork);
+  const whole = artwork !== null && isRemoteArtwork(artwork);
   const corner = round ? radius.round : size > 96 ? radius.md : radius.sm;
-  const tile = <Tile name={name} size={size} icon={icon} />;
   return (
     <View
       aria-hidden
@@ -33,32 +35,19 @@ export function Cover({ artwork, name, size = sizes.rowCover, round, icon }: Pro
         !whole && { borderRadius: corner },
       ]}
     >
-      {artwork === null ? tile : <Picture artwork={artwork} whole={whole} fallback={tile} />}
+      {url === undefined ? null : url === null || url === brokenUrl ? (
+        <Tile name={name} size={size} icon={icon} />
+      ) : (
+        <Picture url={url} size={size} whole={whole} onError={() => setBrokenUrl(url)} />
+      )}
     </View>
-  );
-}
-
-function Picture(props: { artwork: string; whole: boolean; fallback: ReactNode }) {
-  const url = useCoverUrl(props.artwork);
-  const [brokenUrl, setBrokenUrl] = useState<string>();
-  if (url === undefined) return null;
-  if (url === null || url === brokenUrl) return props.fallback;
-  return (
-    <Image
-      source={{ uri: url }}
-      recyclingKey={url}
-      accessibilityLabel=""
-      contentFit={props.whole ? 'contain' : 'cover'}
-      onError={() => setBrokenUrl(url)}
-      style={styles.fill}
-    />
   );
 }
 
 function Tile({ name, size, icon: Shape }: { name: string; size: number; icon?: LucideIcon }) {
   const { ground, ink } = tileFor(name);
   return (
-    <View style={[styles.fill, styles.tile, { backgroundColor: ground }]}>
+    <View style={[styles.tile, { backgroundColor: ground }]}>
       {Shape ? (
         <Shape size={size * 0.44} color={ink} strokeWidth={1.75} />
       ) : (
@@ -75,6 +64,5 @@ function Tile({ name, size, icon: Shape }: { name: string; size: number; icon?: 
 
 const styles = StyleSheet.create({
   frame: { overflow: 'hidden' },
-  fill: { width: '100%', height: '100%' },
-  tile: { alignItems: 'center', justifyContent: 'center' },
+  tile: { flex: 1, alignItems: 'center', justifyContent: 'center' },
 });

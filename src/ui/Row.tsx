@@ -15,6 +15,8 @@ export interface RowProps {
   /** Before the title, in the title's tone. */
   mark?: LucideIcon;
   leading?: ReactNode;
+  /** A second column, for a wide window. */
+  column?: string;
   /** Quiet text at the end of the pressable part, such as a length. */
   aside?: string;
   /** Beside the pressable part, so it may be a button of its own. */
@@ -32,7 +34,7 @@ export function useRowHeight(): number {
 }
 
 export function Row(props: RowProps) {
-  const { title, subtitle, tone = 'text', mark, aside, trailing } = props;
+  const { title, subtitle, tone = 'text', mark, column, aside, trailing } = props;
   const height = useRowHeight();
   return (
     <View style={[styles.row, { height }]}>
@@ -56,8 +58,13 @@ export function Row(props: RowProps) {
             </Text>
           ) : null}
         </View>
+        {column !== undefined && (
+          <Text variant="detail" tone="secondary" numberOfLines={1} style={styles.column}>
+            {column}
+          </Text>
+        )}
         {aside ? (
-          <Text variant="detail" tone="secondary" tabular>
+          <Text variant="detail" tone="secondary" tabular style={styles.aside}>
             {aside}
           </Text>
         ) : null}
@@ -79,7 +86,9 @@ const styles = StyleSheet.create({
     paddingRight: space.sm,
     borderRadius: radius.md,
   },
-  lines: { flex: 1 },
+  lines: { flex: 3 },
+  column: { flex: 2 },
+  aside: { minWidth: 44, textAlign: 'right' },
   titleLine: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
   title: { flexShrink: 1 },
 });

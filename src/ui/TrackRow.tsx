@@ -9,7 +9,7 @@ import { strings } from './strings';
 
 export interface TrackRowProps extends Pick<
   RowProps,
-  'onPress' | 'subtitle' | 'leading' | 'aside' | 'trailing'
+  'onPress' | 'subtitle' | 'leading' | 'column' | 'aside' | 'trailing'
 > {
   track: Pick<Track, 'title' | 'artist' | 'album' | 'artwork' | 'playable'>;
   /** It is the current song, playing or paused. */
@@ -30,6 +30,7 @@ export function TrackRow({ track, current, onMenu, ...row }: TrackRowProps) {
       tone={current ? 'accent' : playable ? 'text' : 'secondary'}
       mark={current ? AudioLines : playable ? undefined : Ban}
       leading={row.leading ?? <Cover artwork={track.artwork} name={track.album ?? title} />}
+      column={row.column}
       aside={row.aside}
       trailing={
         row.trailing ??

@@ -1,0 +1,72 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import type { Snapshot } from './listSource';
+import { usePages } from './usePages';
+
+export interface Grid {
+  columns: number;
+  lineHeight: number;
+  /** The space on either side of the lines. */
+  margin?: number;
+}
+
+export type RenderItem<Item> = (item: Item, index: number) => ReactNode;
+
+/** Drawn beyond each end of the window, so that ordinary scrolling never shows a gap. */
+const OVERSCAN = 256;
+
+interface Props<Item> {
+  snapshot: Snapshot<Item>;
+  grid: Grid;
+  topLine: number;
+  renderItem: RenderItem<Item>;
+}
+
+/** As tall as the whole list, but holds only the items near the window. */
+export function VisibleRows<Item>({ snapshot, grid, topLine, renderItem }: Props<Item>) {
+  const { columns, lineHeight, margin } = grid;
+  const { height } = useWindowDimensions();
+  const lines = Math.ceil(snapshot.count / columns);
+  const from = Math.max(0, Math.min(topLine, lines) - Math.ceil(OVERSCAN / lineHeight)) * columns;
+  const to = Math.min(snapshot.count, (topLine + Math.ceil(height / lineHeight) + 1) * columns);
+  const items = usePages(snapshot, from, to);
+  return (
+    <View style={{ height: lines * lineHeight, marginHorizontal: margin }}>
+      {items.map(
+        (item, offset) =>
+          item !== undefined && (
+            <Cell
+              key={from + offset}
+              item={item}
+              index={from + offset}
+              columns={columns}
+              lineHeight={lineHeight}
+              renderItem={renderItem}
+            />
+          ),
+      )}
+    </View>
+  );
+}
+
+function Cell<Item>(props: Grid & { item: Item; index: number; renderItem: RenderItem<Item> }) {
+  const { item, index, columns, lineHeight, renderItem } = props;
+  const width = 100 / columns;
+  return (
+    <View
+      style={[
+        styles.cell,
+        {
+          top: Math.floor(index / columns) * lineHeight,
+          left: `${(index % columns) * width}%`,
+          width: `${width}%`,
+          height: lineHeight,
+        },
+      ]}
+    >
+      {renderItem(item, index)}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ cell: { position: 'absolute' } });
