@@ -3,7 +3,6 @@ import {
   Animated,
   Easing,
   KeyboardAvoidingView,
-  Modal,
   Platform,
   StyleSheet,
   View,
@@ -13,6 +12,7 @@ import {
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AboveAll } from './AboveAll';
 import { useColors } from './theme';
 import { ToastHost } from './ToastHost';
 import { radius, space } from './tokens';
@@ -32,14 +32,7 @@ export function Overlay({ label, placement, onClose, style, children }: Props) {
   const atBottom = placement === 'bottom';
   const rise = useRise(atBottom ? 96 : 16);
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-      aria-label={label}
-      onRequestClose={onClose}
-    >
+    <AboveAll label={label} onClose={onClose}>
       {/* On Android a modal is a window of its own, which gestures need a root in. */}
       <GestureHandlerRootView style={styles.fill}>
         <View
@@ -66,7 +59,7 @@ export function Overlay({ label, placement, onClose, style, children }: Props) {
         </KeyboardAvoidingView>
         <ToastHost bottom={insets.bottom + space.lg} />
       </GestureHandlerRootView>
-    </Modal>
+    </AboveAll>
   );
 }
 

@@ -12,7 +12,7 @@ export function useGo() {
     navigation.navigate('Browse', { screen, params, pop, initial: false }, { pop: true });
 
   return {
-    tab: (tab: keyof TabRoutes) => browse('Tabs', { screen: tab }, true),
+    tab: (tab: keyof TabRoutes) => browse('Tabs', { screen: tab, merge: true }, true),
     segment: (segment: Segment) => browse('Tabs', { screen: 'Library', params: { segment } }, true),
     detail: (page: keyof DetailRoutes, id: number) => browse(page, { id }),
     settings: () => browse('Settings', undefined, true),

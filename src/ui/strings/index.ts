@@ -1,6 +1,7 @@
 import * as browse from './browse';
 import * as collections from './collections';
 import { common } from './common';
+import * as handsFree from './handsFree';
 import * as library from './library';
 import * as playback from './playback';
 import * as player from './player';
@@ -12,6 +13,7 @@ export const strings = {
   common,
   ...browse,
   ...collections,
+  ...handsFree,
   ...library,
   ...playback,
   ...player,
