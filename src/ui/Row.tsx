@@ -15,6 +15,8 @@ export interface RowProps {
   /** Before the title, in the title's tone. */
   mark?: LucideIcon;
   leading?: ReactNode;
+  /** After the two lines. */
+  badge?: ReactNode;
   /** A second column, for a wide window. */
   column?: string;
   /** Quiet text at the end of the pressable part, such as a length. */
@@ -58,6 +60,7 @@ export function Row(props: RowProps) {
             </Text>
           ) : null}
         </View>
+        {props.badge}
         {column !== undefined && (
           <Text variant="detail" tone="secondary" numberOfLines={1} style={styles.column}>
             {column}

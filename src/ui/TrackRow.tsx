@@ -5,13 +5,14 @@ import type { Track } from '../core/library/track';
 import { Cover } from './Cover';
 import { IconButton } from './IconButton';
 import { Row, type RowProps } from './Row';
+import { SpotifyMark } from './SpotifyMark';
 import { strings } from './strings';
 
 export interface TrackRowProps extends Pick<
   RowProps,
   'onPress' | 'subtitle' | 'leading' | 'column' | 'aside' | 'trailing'
 > {
-  track: Pick<Track, 'title' | 'artist' | 'album' | 'artwork' | 'playable'>;
+  track: Pick<Track, 'title' | 'artist' | 'album' | 'artwork' | 'playable' | 'source'>;
   /** It is the current song, playing or paused. */
   current?: boolean;
   /** Called by a long press, and by the trailing button unless `trailing` replaces that. */
@@ -30,6 +31,7 @@ export function TrackRow({ track, current, onMenu, ...row }: TrackRowProps) {
       tone={current ? 'accent' : playable ? 'text' : 'secondary'}
       mark={current ? AudioLines : playable ? undefined : Ban}
       leading={row.leading ?? <Cover artwork={track.artwork} name={track.album ?? title} />}
+      badge={track.source === 'stream' && <SpotifyMark />}
       column={row.column}
       aside={row.aside}
       trailing={

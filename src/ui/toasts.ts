@@ -12,16 +12,15 @@ interface ToastState {
   hosts: string[];
 }
 
-const MOST_AT_ONCE = 2;
 let lastId = 0;
 
 export const toastStore = createStore<ToastState>(() => ({ toasts: [], hosts: [] }));
 
 export function showToast(toast: Toast): void {
   toastStore.setState(({ toasts }) => {
-    // Only the newest change can be taken back, and the same words need not show twice.
-    const kept = toasts.filter((old) => old.text !== toast.text && !(old.action && toast.action));
-    return { toasts: [...kept, { ...toast, id: ++lastId }].slice(-MOST_AT_ONCE) };
+    // One with an action and one without can show together, so news never hides an Undo.
+    const kept = toasts.filter((old) => !old.action !== !toast.action);
+    return { toasts: [...kept, { ...toast, id: ++lastId }] };
   });
 }
 

@@ -1,5 +1,5 @@
 import type { SortOrder } from '../../core/settings';
-import { counted } from './counted';
+import { counted, formatCount } from './counted';
 
 export const pages = {
   Home: 'Home',
@@ -22,7 +22,8 @@ export const home = {
   from: (collection: string) => `From ${collection}`,
   start: 'Start Listening',
   shuffleAll: 'Shuffle all songs',
-  startHint: 'Or press the microphone and say “play” and the name of a song.',
+  ready: (count: number) => `${counted(count, 'song')} to play`,
+  startHint: 'Press the microphone and say “play” and a name, or leave it to chance.',
   recentlyPlayed: 'Recently Played',
   nothingPlayed: 'Songs appear here once you have listened to them.',
   connectStreaming: 'Connect streaming',
@@ -42,10 +43,12 @@ export const musicAccess = {
     import: 'Allow access to your files to see your music.',
     folder: 'Allow access to your music folder to play from it.',
   },
+  rescanLibrary: 'Rescan library',
+  scanning: 'Scanning',
   grant: 'Grant access',
   looking: 'Looking for music…',
   reading: (done: number, total: number) =>
-    `Reading ${counted(done, 'of', 'of')} ${counted(total, 'file')}`,
+    `Reading ${formatCount(done)} of ${counted(total, 'file')}`,
 };
 
 export const browse = {
@@ -75,6 +78,9 @@ export const browse = {
   unreadable: 'This list could not be read',
   gone: 'This is no longer in your library',
   openLibrary: 'Open Library',
+  notFound: 'Not found',
+  noAlbums: 'No albums yet',
+  inFolder: (parent: string) => `in ${parent}`,
   disc: (disc: number) => `Disc ${disc}`,
 };
 
@@ -84,6 +90,7 @@ export const songMenu = {
   addToPlaylist: 'Add to playlist',
   favorite: 'Favorite',
   unfavorite: 'Unfavorite',
+  listenOnSpotify: 'Listen on Spotify',
   goToAlbum: 'Go to album',
   goToArtist: 'Go to artist',
 };

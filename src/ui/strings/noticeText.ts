@@ -7,8 +7,7 @@ const texts: NoticeTexts<Notice> = {
   ...strings.libraryNotices,
   ...strings.playbackNotices,
   ...strings.spotifyNotices,
-  actionFailed: ({ error }) =>
-    strings.common.actionFailed(error instanceof Error ? error.message : String(error)),
+  actionFailed: ({ error }) => strings.errorText(error),
 };
 
 export function noticeText<Kind extends Notice['kind']>(notice: Notice & { kind: Kind }): string {

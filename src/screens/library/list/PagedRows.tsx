@@ -8,7 +8,13 @@ import {
   type ReactNode,
   type Ref,
 } from 'react';
-import { ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
+import {
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type ScrollViewProps,
+} from 'react-native';
 import { Button } from '../../../ui/Button';
 import { EmptyState } from '../../../ui/EmptyState';
 import { PullToRefresh } from '../../../ui/PullToRefresh';
@@ -30,6 +36,7 @@ export interface PagedRowsProps<Item> {
   renderItem: RenderItem<Item>;
   /** Scrolls away with the list. */
   header?: (count: number) => ReactNode;
+  footer?: ReactNode;
   empty?: ReactNode;
   quickScroller?: boolean;
   onRefresh?: () => void;
@@ -49,6 +56,7 @@ export function PagedRows<Item>({ ref, ...props }: PagedRowsProps<Item>) {
   const { source, header, onRefresh, onHeaderHidden } = props;
   const { data: snapshot, isError, refetch } = useSnapshot(source);
   const scrollView = useRef<ComponentRef<typeof ScrollView>>(null);
+  const window = useWindowDimensions();
   const [frame, onFrameLayout] = useSize();
   const [headerSize, onHeaderLayout] = useSize();
   const [topLine, setTopLine] = useState(0);
@@ -56,7 +64,8 @@ export function PagedRows<Item>({ ref, ...props }: PagedRowsProps<Item>) {
   const count = snapshot?.count ?? 0;
   const hasScroller = props.quickScroller === true && count >= FEWEST_FOR_SCROLLER;
   const gutter = hasScroller ? SCROLLER_GUTTER : 0;
-  const grid = props.grid(Math.max(0, frame.width - gutter));
+  // The window's width stands in until the list has been laid out.
+  const grid = props.grid((frame.width || window.width) - gutter);
   const { columns, lineHeight } = grid;
 
   const onScroll: ScrollViewProps['onScroll'] = ({ nativeEvent: { contentOffset } }) => {
@@ -98,6 +107,7 @@ export function PagedRows<Item>({ ref, ...props }: PagedRowsProps<Item>) {
               topLine={topLine}
               renderItem={props.renderItem}
             />
+            {props.footer}
           </>
         )}
       </ScrollView>

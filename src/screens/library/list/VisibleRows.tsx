@@ -8,9 +8,14 @@ export interface Grid {
   lineHeight: number;
   /** The space on either side of the lines. */
   margin?: number;
+  /** The side of a card's cover. */
+  itemSize?: number;
 }
 
-export type RenderItem<Item> = (item: Item, index: number) => ReactNode;
+export type RenderItem<Item> = (
+  item: Item,
+  place: { index: number; itemSize?: number },
+) => ReactNode;
 
 /** Drawn beyond each end of the window, so that ordinary scrolling never shows a gap. */
 const OVERSCAN = 256;
@@ -24,7 +29,7 @@ interface Props<Item> {
 
 /** As tall as the whole list, but holds only the items near the window. */
 export function VisibleRows<Item>({ snapshot, grid, topLine, renderItem }: Props<Item>) {
-  const { columns, lineHeight, margin } = grid;
+  const { columns, lineHeight, margin, itemSize } = grid;
   const { height } = useWindowDimensions();
   const lines = Math.ceil(snapshot.count / columns);
   const from = Math.max(0, Math.min(topLine, lines) - Math.ceil(OVERSCAN / lineHeight)) * columns;
@@ -41,6 +46,7 @@ export function VisibleRows<Item>({ snapshot, grid, topLine, renderItem }: Props
               index={from + offset}
               columns={columns}
               lineHeight={lineHeight}
+              itemSize={itemSize}
               renderItem={renderItem}
             />
           ),
@@ -50,7 +56,7 @@ export function VisibleRows<Item>({ snapshot, grid, topLine, renderItem }: Props
 }
 
 function Cell<Item>(props: Grid & { item: Item; index: number; renderItem: RenderItem<Item> }) {
-  const { item, index, columns, lineHeight, renderItem } = props;
+  const { item, index, columns, lineHeight, itemSize, renderItem } = props;
   const width = 100 / columns;
   return (
     <View
@@ -64,7 +70,7 @@ function Cell<Item>(props: Grid & { item: Item; index: number; renderItem: Rende
         },
       ]}
     >
-      {renderItem(item, index)}
+      {renderItem(item, { index, itemSize })}
     </View>
   );
 }
