@@ -66,10 +66,15 @@ export class Account {
     await limits.clear();
   }
 
+  /** From Connect until Disconnect, whether or not the tokens still work. */
+  async isLinked(): Promise<boolean> {
+    return (await this.deps.db.first('SELECT 1 FROM spotify_linked')) !== null;
+  }
+
   /** Reads what is stored. It sends nothing. */
   async restore(): Promise<void> {
-    const { db, credentials } = this.deps;
-    if (await db.first('SELECT 1 FROM spotify_linked')) {
+    const { credentials } = this.deps;
+    if (await this.isLinked()) {
       const link = await credentials.current();
       this.become(link ? 'connected' : 'reconnect', link?.displayName);
     } else {
