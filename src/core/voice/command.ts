@@ -1,5 +1,3 @@
-export type NameKind = 'track' | 'album' | 'artist' | 'playlist' | 'folder' | 'genre';
-
 /** How the listener wants something played. */
 export interface PlayManner {
   shuffle?: boolean;
@@ -11,7 +9,7 @@ export interface PlayName extends PlayManner {
   intent: 'play';
   /** The name in each of the recogniser's alternatives, best first. */
   phrases: string[];
-  only?: NameKind[];
+  only?: TargetKind[];
   /** Alternatives that hold no command, whole: their "play" may have been misheard. */
   garbled?: string[];
 }

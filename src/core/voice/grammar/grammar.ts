@@ -32,8 +32,8 @@ export interface Qualifier {
   example?: string;
 }
 
-/** A reply to "Did you mean…?": the place of the option in the list, or none of them. */
-export type Answer = number | 'last' | 'none';
+/** A reply to "Did you mean…?": a place in the list (-1 is the last), none, or an artist. */
+export type Answer = number | 'none' | { artist: string };
 
 export interface Grammar {
   /**

@@ -59,7 +59,7 @@ export function parse(heard: string[], language: string): Reading {
   };
 }
 
-/** Reads a reply to "Did you mean…?". Null if it picks nothing by its place. */
+/** Reads a reply to "Did you mean…?". Null if it is not worded as one. */
 export function parseAnswer(transcript: string, language: string): Answer | null {
   for (const compiled of grammarsFor(language)) {
     const fit = compiled.firstFit(compiled.grammar.answers, compiled.read(transcript));
@@ -72,7 +72,9 @@ export function parseAnswer(transcript: string, language: string): Answer | null
  * Whether a transcript that is still being spoken may be acted on: `complete` if nothing is likely
  * to follow, `open` if something may ("stop… in twenty minutes"), `wait` for names and non-commands.
  */
-export function readiness(transcript: string, language: string): 'complete' | 'open' | 'wait' {
+export type Readiness = 'complete' | 'open' | 'wait';
+
+export function readiness(transcript: string, language: string): Readiness {
   const { command, literal } = parse([transcript], language);
   const takesName = ['play', 'find', 'addToPlaylist', 'unknown'].includes(command.intent);
   const fits = (pattern: string) =>

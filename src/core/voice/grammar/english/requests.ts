@@ -1,9 +1,10 @@
-import { UNKNOWN, type Command, type NameKind } from '../../command';
+import type { TargetKind } from '../../../search/match';
+import { UNKNOWN, type Command } from '../../command';
 import { findName, playName, type Qualifier, type Rule } from '../grammar';
 
 const FAVORITES: Command = { intent: 'play', list: 'favorites' };
 const ANYTHING: Command = { intent: 'play', list: 'songs', shuffle: true };
-const COLLECTIONS: NameKind[] = ['artist', 'album', 'playlist', 'folder', 'genre'];
+const COLLECTIONS: TargetKind[] = ['artist', 'album', 'playlist', 'folder', 'genre'];
 
 /** Controls that begin like a request. They are exact, because whatever else follows is a name. */
 export const controlsAfterPlay: Rule[] = [
@@ -90,7 +91,7 @@ export const lastResorts: Rule[] = [
   { say: '^put {} on $', means: playName, tentative: true },
 ];
 
-const collection = (kind: NameKind) =>
+const collection = (kind: TargetKind) =>
   `^[<songsFrom>] [the|my] (${kind} [called|named] {} | {} ${kind}) $`;
 
 export const qualifiers: Qualifier[] = [
