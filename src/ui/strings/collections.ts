@@ -54,7 +54,7 @@ export const playlists = {
 };
 
 export const playlistImport = {
-  start: 'Import playlist',
+  start: 'Import M3U',
   refused: 'Nothing was imported',
   partly: (name: string) => `Import part of “${name}”?`,
   matched: (found: number, total: number) =>
