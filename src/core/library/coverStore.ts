@@ -1,11 +1,15 @@
-/** The longest side of a stored cover, in pixels: the width of a phone's Player. */
-export const COVER_PIXELS = 900;
+export interface PictureSize {
+  width: number;
+  height: number;
+}
 
 export interface CoverStore {
-  /** Keeps the picture at display size. Rejects when it is not a picture, or cannot be stored. */
-  save(name: string, picture: Uint8Array): Promise<void>;
-  /** Null when no such cover is stored. An https address is passed through. */
+  /** With `shrinkTo` the picture is stored as a JPEG of that size, and otherwise as it is. */
+  save(name: string, picture: Uint8Array, shrinkTo: PictureSize | null): Promise<void>;
+  /** Null when no such cover is stored. A streaming track's address is passed through. */
   urlOf(artwork: string): Promise<string | null>;
 }
+
+export const COVER_JPEG_QUALITY = 0.85;
 
 export const isRemoteArtwork = (artwork: string) => /^https?:\/\//.test(artwork);

@@ -19,6 +19,7 @@ import {
 import type { Lyrics } from './lyrics';
 import type { MusicSource } from './musicSource';
 import { listIds, sqlList, type ListQuery, type PagedList } from './pagedList';
+import { readLyrics } from './readLyrics';
 import { NO_LOUDNESS } from './song';
 import { setExcluded } from './store/folders';
 import { IN_JSON } from './store/jsonRows';
@@ -168,7 +169,7 @@ export class Library {
 
   async lyricsOf(id: TrackId): Promise<Lyrics | null> {
     const track = await this.track(id);
-    return track && this.source ? null : null;
+    return track && this.source ? readLyrics(this.source, track) : null;
   }
 
   /** Tags can be wrong about a song's length, or silent on it. The player is right. */

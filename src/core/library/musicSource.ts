@@ -1,8 +1,9 @@
-import type { Track } from './track';
-
 export type Access = 'granted' | 'denied' | 'notChosen';
 
-export type FileRef = Pick<Track, 'uri' | 'path'>;
+export interface FileRef {
+  uri: string;
+  path: string | null;
+}
 
 export interface ListedFile {
   uri: string;
@@ -11,6 +12,8 @@ export interface ListedFile {
   stamp: string | null;
   /** The length that the system's index gives, where there is one. */
   durationMs?: number | null;
+  /** The path of the picture in its folder, such as cover.jpg. */
+  coverPath?: string;
 }
 
 export interface Listing {
@@ -48,9 +51,8 @@ export interface MusicSource {
   addMusic(): Promise<void>;
   /** Rejects when the list may be incomplete. */
   list(listing: Listing): Promise<void>;
+  /** A file that was not listed, such as lyrics, is asked for with its path as its uri. */
   read(file: FileRef): Promise<OpenFile>;
-  /** A cover or lyrics file by its path. Null when there is none, or when we may not read it. */
-  readCompanion(path: string): Promise<OpenFile | null>;
   /** An address that the audio output can play. */
   open(file: FileRef): Promise<{ url: string; release(): void }>;
   canPlay(format: AudioFormat): boolean;

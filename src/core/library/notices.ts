@@ -1,1 +1,6 @@
-export type LibraryNotice = { kind: 'songsRemoved'; count: number };
+import type { Problem } from './problems';
+
+export type LibraryNotice =
+  | { kind: 'songsRemoved'; count: number }
+  | { kind: 'filesNotRead'; first: Problem; count: number }
+  | { kind: 'scanStopped'; cause: 'accessLost' | 'folderUnreadable' | 'tooManyFiles' };

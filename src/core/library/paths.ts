@@ -9,3 +9,6 @@ export const extensionOf = (path: string) =>
   path.slice(withoutExtension(path).length + 1).toLowerCase();
 
 export const joinPath = (folder: string, name: string) => (folder ? `${folder}/${name}` : name);
+
+/** Such as "CD 2": a part of the album in the folder above. */
+export const isDiscFolder = (path: string) => /^(cd|dis[ck])\s*[-_.]?\s*\d+\b/i.test(nameOf(path));

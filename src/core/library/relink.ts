@@ -11,6 +11,9 @@ export interface SongIdentity {
   durationMs: number | null;
 }
 
+/** Work that can be paused at each step. */
+export type Steps<Result> = Generator<void, Result>;
+
 /** Encoders and the player disagree about a song's length by less than this. */
 const SAME_LENGTH_MS = 2000;
 
@@ -34,7 +37,7 @@ const sameLength = (a: SongIdentity, b: SongIdentity) =>
   Math.abs(a.durationMs - b.durationMs) <= SAME_LENGTH_MS;
 
 /** False when another song has taken over the path: neither its title nor its length is the same. */
-export const isSameSongAtPath = (a: SongIdentity, b: SongIdentity) =>
+const isSameSongAtPath = (a: SongIdentity, b: SongIdentity) =>
   sameLength(a, b) || fold(a.title) === fold(b.title);
 
 const pathEnd = (path: string, names: number) => path.split('/').slice(-names).join('/');
@@ -77,9 +80,10 @@ function cluesOf<Song extends SongIdentity>(song: Song): Clues<Song> {
   return { song, path, size, title, artist, album, durationMs, tags, untagged };
 }
 
-function byKey<Song>(songs: Set<Clues<Song>>, rule: Rule): Map<string, Clues<Song>[]> {
+function* byKey<Song>(songs: Set<Clues<Song>>, rule: Rule): Steps<Map<string, Clues<Song>[]>> {
   const groups = new Map<string, Clues<Song>[]>();
   for (const song of songs) {
+    yield;
     const key = rule.key(song);
     if (key === null) continue;
     const group = groups.get(key);
@@ -89,22 +93,26 @@ function byKey<Song>(songs: Set<Clues<Song>>, rule: Rule): Map<string, Clues<Son
   return groups;
 }
 
-/**
- * Pairs each wanted song with the candidate that is the same song, though it may have been moved,
- * renamed or retagged. Where two are equally good, on either side, it pairs none of them.
- */
-export function relink<Wanted extends SongIdentity, Candidate extends SongIdentity>(
+function* cluesOfAll<Song extends SongIdentity>(songs: readonly Song[]): Steps<Set<Clues<Song>>> {
+  const clues = new Set<Clues<Song>>();
+  for (const song of songs) yield void clues.add(cluesOf(song));
+  return clues;
+}
+
+/** `relink` for a whole library, which would hold the main thread too long in one piece. */
+export function* relinkInSteps<Wanted extends SongIdentity, Candidate extends SongIdentity>(
   wanted: readonly Wanted[],
   candidates: readonly Candidate[],
-): Map<Wanted, Candidate> {
+): Steps<Map<Wanted, Candidate>> {
   const pairs = new Map<Wanted, Candidate>();
   if (wanted.length === 0 || candidates.length === 0) return pairs;
-  const unpaired = new Set(wanted.map(cluesOf));
-  const unclaimed = new Set(candidates.map(cluesOf));
+  const unpaired = yield* cluesOfAll(wanted);
+  const unclaimed = yield* cluesOfAll(candidates);
   for (const rule of RULES) {
     const { fits = () => true } = rule;
-    const offers = byKey(unclaimed, rule);
-    for (const [key, seekers] of byKey(unpaired, rule)) {
+    const offers = yield* byKey(unclaimed, rule);
+    for (const [key, seekers] of yield* byKey(unpaired, rule)) {
+      yield;
       const offered = offers.get(key) ?? [];
       if (Math.max(seekers.length, offered.length) > MAX_RIVALS) continue;
       for (const seeker of seekers) {
@@ -120,3 +128,22 @@ export function relink<Wanted extends SongIdentity, Candidate extends SongIdenti
   }
   return pairs;
 }
+
+/**
+ * Pairs each wanted song with the candidate that is the same song, though it may have been moved,
+ * renamed or retagged. Where two are equally good, on either side, it pairs none of them.
+ */
+export function relink<Wanted extends SongIdentity, Candidate extends SongIdentity>(
+  wanted: readonly Wanted[],
+  candidates: readonly Candidate[],
+): Map<Wanted, Candidate> {
+  const steps = relinkInSteps(wanted, candidates);
+  for (;;) {
+    const step = steps.next();
+    if (step.done) return step.value;
+  }
+}
+
+/** No rule pairs two songs that share none of these. */
+export const traitsOf = (song: SongIdentity) =>
+  [song.path, fold(song.title), song.size, song.durationMs].filter((trait) => trait !== null);

@@ -1,6 +1,32 @@
+import { LIMITS } from '../../core/library/limits';
 import type { LibraryNotice } from '../../core/library/notices';
+import { nameOf } from '../../core/library/paths';
+import type { ProblemReason } from '../../core/library/problems';
+import { counted } from './counted';
 import type { NoticeTexts } from './noticeTexts';
 
+/** Each completes a sentence that starts with the file's name. */
+const problemReasons: Record<ProblemReason, string> = {
+  unreadable: 'could not be opened',
+  notAudio: 'holds no audio that we know',
+  damagedTags: 'is cut off or has damaged tags, so it is listed by its file name',
+  coverTooLarge: 'has a cover that is too large to show',
+  tooDeep: `lies more than ${LIMITS.folderDepth} folders deep`,
+};
+
+export const problemText = (name: string, reason: ProblemReason) =>
+  `“${name}” ${problemReasons[reason]}.`;
+
 export const libraryNotices: NoticeTexts<LibraryNotice> = {
-  songsRemoved: ({ count }) => `Songs removed: ${count}`,
+  songsRemoved: ({ count }) =>
+    `${counted(count, 'song')} removed. Favorites and playlists get them back if the files return.`,
+  filesNotRead: ({ first, count }) =>
+    problemText(nameOf(first.path), first.reason) +
+    (count > 1 ? ` Settings lists ${counted(count - 1, 'more file')} with problems.` : ''),
+  scanStopped: ({ cause }) =>
+    ({
+      accessLost: 'The scan lost access to your music. Nothing was removed.',
+      folderUnreadable: 'Your music could not be read just now. Nothing was removed.',
+      tooManyFiles: `The scan stopped: the library holds at most ${counted(LIMITS.audioFiles, 'audio file')}.`,
+    })[cause],
 };

@@ -1,12 +1,10 @@
 import { fold } from '../../search/fold';
-import { folderOf, nameOf } from '../paths';
-
-const DISC_FOLDER = /^(cd|dis[ck]|dvd)\s*[-_.]?\s*\d+\b/i;
+import { folderOf, isDiscFolder } from '../paths';
 
 /** The folder that holds a file's whole album: the one above "CD 2". */
-export function albumFolderOf(path: string): string {
+function albumFolderOf(path: string): string {
   const folder = folderOf(path);
-  return DISC_FOLDER.test(nameOf(folder)) ? folderOf(folder) : folder;
+  return isDiscFolder(folder) ? folderOf(folder) : folder;
 }
 
 /** Songs that share an album title and a folder. Usually that is one album. */

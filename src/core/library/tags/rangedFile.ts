@@ -1,0 +1,66 @@
+import { LIMITS } from '../limits';
+import type { OpenFile } from '../musicSource';
+
+export interface ByteRange {
+  start: number;
+  end: number;
+}
+
+/** The file itself failed, as opposed to its tags being damaged. */
+export class ReadFailure extends Error {}
+
+const BLOCK_BYTES = 32 * 1024;
+const BLOCKS_KEPT = 4;
+
+/** The parser asks for a few bytes at a time. This turns hundreds of such reads into about three. */
+export class RangedFile {
+  readonly size: number;
+  private readonly blocks: (ByteRange & { bytes: Uint8Array })[] = [];
+
+  constructor(private readonly file: OpenFile) {
+    this.size = file.size;
+  }
+
+  /** Shorter than asked for at the end of the file. */
+  async bytes(start: number, length: number): Promise<Uint8Array> {
+    const end = Math.min(this.size, start + length);
+    if (end <= start) return new Uint8Array();
+    const block =
+      this.blocks.find((kept) => kept.start <= start && end <= kept.end) ??
+      (await this.load(start, end));
+    return block.bytes.subarray(start - block.start, end - block.start);
+  }
+
+  /** As much of a Blob as music-metadata uses. The `unread` ranges come back as zeros. */
+  asBlob(type: string, unread: ByteRange[]): Blob {
+    const slice = (start: number, end: number) => ({
+      arrayBuffer: () => this.copy(start, end, unread),
+    });
+    return { size: this.size, type, slice } as Blob;
+  }
+
+  private async copy(start: number, end: number, unread: ByteRange[]): Promise<ArrayBuffer> {
+    if (end - start > LIMITS.tagBytes) throw new RangeError('The tag is too large.');
+    const copy = new Uint8Array(end - start);
+    let from = start;
+    for (const gap of unread) {
+      if (gap.end <= from || gap.start >= end) continue;
+      copy.set(await this.bytes(from, gap.start - from), from - start);
+      from = Math.min(end, gap.end);
+    }
+    copy.set(await this.bytes(from, end - from), from - start);
+    return copy.buffer;
+  }
+
+  private async load(wantedStart: number, wantedEnd: number) {
+    // The last block is read whole, because tags at the end of a file are searched backwards.
+    const start = Math.max(0, Math.min(wantedStart, this.size - BLOCK_BYTES));
+    const end = Math.min(this.size, Math.max(wantedEnd, start + BLOCK_BYTES));
+    const bytes = await this.file.read(start, end - start).catch((cause: unknown) => {
+      throw new ReadFailure('The file could not be read.', { cause });
+    });
+    const block = { start, end, bytes };
+    if (this.blocks.unshift(block) > BLOCKS_KEPT) this.blocks.pop();
+    return block;
+  }
+}
