@@ -3,10 +3,9 @@
 import { writeFileSync } from 'node:fs';
 import { seededRandom } from '../../bench/support/random';
 import { confidencesOf } from '../../src/core/search/sound/confidence';
-import type { CatalogueSong } from '../node/catalogue';
-import { readJsonLines } from '../node/jsonLines';
+import { readCatalogue } from '../node/catalogue';
 import { examplesIn, type Example } from './examples';
-import type { Pair } from './pairs';
+import { readPairs } from './pairs';
 import { train } from './train';
 
 const SMALL_LIBRARIES = [12, 150, 2500];
@@ -14,8 +13,8 @@ const FOLDS = 3;
 const THRESHOLDS = [0.4, 0.5, 0.6, 0.7, 0.8];
 
 async function main([catalogueFile = '', pairsFile = '']: string[]) {
-  const songs = readJsonLines<CatalogueSong>(catalogueFile);
-  const pairs = readJsonLines<Pair>(pairsFile).map((pair, number) => ({ ...pair, number }));
+  const songs = readCatalogue(catalogueFile);
+  const pairs = readPairs(pairsFile).map((pair, number) => ({ ...pair, number }));
   const songById = new Map(songs.map((song) => [song.id, song]));
   const random = seededRandom(1);
 

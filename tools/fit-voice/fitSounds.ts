@@ -13,8 +13,7 @@ import {
 } from '../../src/core/search/sound/align';
 import { PHONES, phonesNamed, Pronouncer } from '../../src/core/search/sound/pronounce';
 import { spokenWordsOf } from '../../src/core/search/sound/spokenWords';
-import { readJsonLines } from '../node/jsonLines';
-import type { Pair } from './pairs';
+import { readPairs } from './pairs';
 
 const ROUNDS = 5;
 const SILENCES = [PLAY[0], END[0]];
@@ -87,7 +86,7 @@ function scoresFrom(counts: SoundScores, frequency: number[]): SoundScores {
   };
 }
 
-const examples = readJsonLines<Pair>(process.argv[2] ?? '').flatMap(({ said, heard }) =>
+const examples = readPairs(process.argv[2] ?? '').flatMap(({ said, heard }) =>
   heard.map((transcript) => ({ said: symbolsOf(said), heard: phonesOf(transcript) })),
 );
 const allHeard = examples.flatMap(({ heard }) => heard);

@@ -1,13 +1,21 @@
+import * as z from 'zod/mini';
 import { openDatabase } from '../../src/core/db/openDatabase';
 import { addTracks } from '../../src/core/library/addTracks';
+import { readJsonLines } from './jsonLines';
 import { openNodeSqlite } from './nodeSqlite';
 
-export interface CatalogueSong {
-  id: string | number;
-  title: string;
-  artist?: string | null;
-  album?: string | null;
-}
+export const songId = z.union([z.string(), z.number()]);
+
+const catalogueSong = z.object({
+  id: songId,
+  title: z.string(),
+  artist: z.nullish(z.string()),
+  album: z.nullish(z.string()),
+});
+
+export type CatalogueSong = z.infer<typeof catalogueSong>;
+
+export const readCatalogue = (file: string) => readJsonLines(file, catalogueSong);
 
 /** A library in memory, filled as a scan would fill it. The songs all lie in one folder. */
 export async function openCatalogue(songs: readonly CatalogueSong[]) {
@@ -16,7 +24,7 @@ export async function openCatalogue(songs: readonly CatalogueSong[]) {
     db,
     songs.map(({ title, artist, album }, at) => ({
       title,
-      ...(artist ? { artist } : {}),
+      artist: artist ?? undefined,
       album,
       path: `${at}.mp3`,
     })),
