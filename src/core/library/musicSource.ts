@@ -19,6 +19,8 @@ export interface ListedFile {
 export interface Listing {
   /** Takes the audio files in any number of parts. When it rejects, the listing ends likewise. */
   add(files: ListedFile[]): Promise<void>;
+  /** Where the last scan found this very file, for a source that is slow to tell paths. */
+  lastPathOf(uri: string, stamp: string): string | undefined;
   /** Songs that the library knows below such a folder are not taken for missing. */
   skipFolder(path: string, reason: 'unreadable' | 'tooDeep'): void;
 }

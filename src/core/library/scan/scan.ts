@@ -112,6 +112,7 @@ export class Scan {
             ownFailure = true;
             throw error;
           }),
+        lastPathOf: (uri, stamp) => survey.lastPathOf(uri, stamp),
         skipFolder: (path, reason) => survey.skippedFolders.push({ path, stamp: null, reason }),
       })
       .catch(async (error: unknown) => {

@@ -17,6 +17,7 @@ export class Survey {
   readonly returned: { id: TrackId; file: ListedFile }[] = [];
   readonly skippedFolders: StoredProblem[] = [];
   private readonly songAt = new Map<string, KnownSong>();
+  private readonly songWithUri = new Map<string, KnownSong>();
   private readonly problemAt: Map<string, StoredProblem>;
   private readonly listed = new Set<string>();
 
@@ -27,6 +28,7 @@ export class Survey {
     // Several songs may have had one path. It belongs to the one that is present, or the latest.
     for (const song of songs) {
       if (song.present || !this.songAt.get(song.path)?.present) this.songAt.set(song.path, song);
+      if (song.uri !== song.path) this.songWithUri.set(song.uri, song);
     }
     this.problemAt = new Map(problems.map((problem) => [problem.path, problem]));
   }
@@ -54,6 +56,11 @@ export class Survey {
 
   idAt(path: string): TrackId | undefined {
     return this.songAt.get(path)?.id;
+  }
+
+  lastPathOf(uri: string, stamp: string): string | undefined {
+    const song = this.songWithUri.get(uri);
+    return song?.stamp === stamp ? song.path : undefined;
   }
 
   isNew({ path, reason }: StoredProblem): boolean {
