@@ -19,6 +19,7 @@ import {
 import type { Lyrics } from './lyrics';
 import type { MusicSource } from './musicSource';
 import { listIds, sqlList, type ListQuery, type PagedList } from './pagedList';
+import { folderOf } from './paths';
 import { readLyrics } from './readLyrics';
 import { NO_LOUDNESS } from './song';
 import { setExcluded } from './store/folders';
@@ -190,6 +191,13 @@ export class Library {
        ) ORDER BY replace(path, '/', char(1)) COLLATE NOCASE`,
     );
     return rows.map(toFolder);
+  }
+
+  /** Without those that are excluded only as part of another. */
+  async excludedFolderCount(): Promise<number> {
+    const rows = await this.db.all<{ path: string }>('SELECT path FROM folders WHERE excluded');
+    const paths = new Set(rows.map(({ path }) => path));
+    return rows.filter(({ path }) => !path.includes('/') || !paths.has(folderOf(path))).length;
   }
 
   /** Covers its subfolders too. Files in an excluded folder are not read, so rescan on including. */

@@ -1,8 +1,8 @@
-import { LIMITS } from '../../core/library/limits';
+import { LIMITS, MIN_SONG_MS } from '../../core/library/limits';
 import type { LibraryNotice } from '../../core/library/notices';
 import { nameOf } from '../../core/library/paths';
 import type { ProblemReason } from '../../core/library/problems';
-import { counted } from './counted';
+import { counted, formatCount } from './counted';
 import type { NoticeTexts } from './noticeTexts';
 
 /** Each completes a sentence that starts with the file's name. */
@@ -16,6 +16,29 @@ const problemReasons: Record<ProblemReason, string> = {
 
 export const problemText = (name: string, reason: ProblemReason) =>
   `“${name}” ${problemReasons[reason]}.`;
+
+export const librarySettings = {
+  title: 'Library',
+  inLibrary: (songs: number) => `${counted(songs, 'song')} on this device`,
+  stopScan: 'Stop scanning',
+  addMusic: { permission: null, import: 'Import music', folder: 'Music folder' },
+  problems: 'Files with problems',
+  problemCount: formatCount,
+  problemText,
+  note: `Files shorter than ${MIN_SONG_MS / 1000} seconds are left out.`,
+};
+
+export const excludedFolders = {
+  title: 'Excluded folders',
+  count: (count: number) => (count > 0 ? formatCount(count) : 'None'),
+  explanation:
+    'Switch a folder on to hide its songs, and those of the folders inside it. No file, favorite or playlist entry is deleted. Ringtones, calls and voice notes start out excluded.',
+  filter: 'Find a folder',
+  excluded: 'Excluded',
+  none: 'No folders yet',
+  noneMessage: 'They appear here once a scan has found music.',
+  noMatch: 'No folder has that name',
+};
 
 export const libraryNotices: NoticeTexts<LibraryNotice> = {
   songsRemoved: ({ count }) =>

@@ -2,6 +2,7 @@ import type { Database, Transaction } from '../../db/database';
 import type { ListedFile } from '../musicSource';
 import type { Problem } from '../problems';
 import type { SongIdentity } from '../relink';
+import { albumGroupsOf, regroupAlbums } from '../store/albums';
 import { IN_JSON, insertRows } from '../store/jsonRows';
 import type { TrackId } from '../track';
 import type { Pace } from './pace';
@@ -74,6 +75,8 @@ export async function markPresent(tx: Transaction, songs: { id: TrackId; file: L
      FROM json_each(?) WHERE tracks.id = value ->> 0`,
     [JSON.stringify(songs.map(({ id, file }) => [id, file.uri]))],
   );
+  const ids = songs.map(({ id }) => id);
+  await regroupAlbums(tx, await albumGroupsOf(tx, ids));
 }
 
 /** Returns how many of them the listener could see. */
@@ -84,5 +87,6 @@ export async function markMissing(tx: Transaction, ids: TrackId[]): Promise<numb
     ]);
   const { changes } = await hide('visible');
   await hide('present');
+  await regroupAlbums(tx, await albumGroupsOf(tx, ids));
   return changes;
 }

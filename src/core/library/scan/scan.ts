@@ -39,7 +39,7 @@ const FILES_PER_WRITE = 250;
 /** Read ahead of the rest of a first listing, so that there is something to play at once. */
 const FIRST_FILES = 12;
 const PARALLEL_READS = 6;
-const ROWS_PER_UPDATE = 2000;
+const ROWS_PER_UPDATE = 1000;
 
 /**
  * One pass over the source. Songs are stored as they are read, so a scan that ends early keeps its

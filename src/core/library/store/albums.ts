@@ -2,6 +2,7 @@ import type { Transaction } from '../../db/database';
 import { fold } from '../../search/fold';
 import { splitArtists, VARIOUS_ARTISTS } from '../song';
 import { sortKey } from '../sortKey';
+import type { TrackId } from '../track';
 import { albumOwners, type GroupMember } from './albumOwners';
 import { idsBy, IN_JSON, insertRows } from './jsonRows';
 import { storeNames } from './names';
@@ -43,6 +44,15 @@ function planAlbums(members: Member[]): Map<string, PlannedAlbum> {
     }
   }
   return albums;
+}
+
+export async function albumGroupsOf(tx: Transaction, ids: TrackId[]): Promise<string[]> {
+  const rows = await tx.all<{ albumGroup: string }>(
+    `SELECT DISTINCT album_group AS albumGroup FROM tracks
+     WHERE id ${IN_JSON} AND album_group IS NOT NULL`,
+    [JSON.stringify(ids)],
+  );
+  return rows.map(({ albumGroup }) => albumGroup);
 }
 
 /** Sorts the songs of these groups into albums. Its result does not depend on the scan's order. */

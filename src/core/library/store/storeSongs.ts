@@ -4,7 +4,7 @@ import { folderOf } from '../paths';
 import { sortKey } from '../sortKey';
 import type { TrackId } from '../track';
 import { albumGroupOf } from './albumOwners';
-import { regroupAlbums } from './albums';
+import { albumGroupsOf, regroupAlbums } from './albums';
 import { folderIds, storeFolders } from './folders';
 import { IN_JSON, insertRows } from './jsonRows';
 import { storeNames } from './names';
@@ -114,12 +114,7 @@ async function unlink(tx: Transaction, ids: TrackId[]): Promise<string[]> {
   await tx.run(`DELETE FROM track_artists WHERE track_id ${IN_JSON}`, params);
   await tx.run(`DELETE FROM track_genres WHERE track_id ${IN_JSON}`, params);
   await tx.run(`UPDATE tracks SET album_id = NULL WHERE id ${IN_JSON}`, params);
-  const rows = await tx.all<{ albumGroup: string }>(
-    `SELECT DISTINCT album_group AS albumGroup FROM tracks
-     WHERE id ${IN_JSON} AND album_group IS NOT NULL`,
-    params,
-  );
-  return rows.map(({ albumGroup }) => albumGroup);
+  return albumGroupsOf(tx, ids);
 }
 
 /** An artist without an album of their own shows the cover of a song. */

@@ -1,3 +1,4 @@
+import { ensureString } from 'ensure-string';
 import type { IAudioMetadata } from 'music-metadata';
 import type { AudioFormat } from '../musicSource';
 import { splitArtists, type Song } from '../song';
@@ -23,6 +24,10 @@ function cleanValues(values: readonly unknown[]): string[] {
     );
   return [...new Set(cleaned)].filter(Boolean).slice(0, MAX_NAMES);
 }
+
+/** WAV's own tags name no encoding, and the parser hands their bytes over as Latin-1. */
+const decodeAgain = (value: unknown) =>
+  typeof value === 'string' ? ensureString(Uint8Array.from(value, (c) => c.charCodeAt(0))) : value;
 
 /** The file's own fields, by their names in upper case and without a format's prefix. */
 function nativeFields({ native }: IAudioMetadata): (...names: string[]) => string[] {
@@ -62,16 +67,18 @@ function loudnessOf(field: ReturnType<typeof nativeFields>): Loudness {
 export function cleanTags(metadata: IAudioMetadata, taggedArtists: string[]): Partial<Song> {
   const { common } = metadata;
   const field = nativeFields(metadata);
-  const credits = cleanValues(taggedArtists.length > 0 ? taggedArtists : (common.artists ?? []));
-  const [albumArtist] = cleanValues([common.albumartist, ...field('ALBUM ARTIST', 'ALBUM_ARTIST')]);
-  const [date] = cleanValues([common.date, `${common.year ?? ''}`, ...field('YEAR')]);
+  const onlyWavTags = metadata.format.tagTypes.join() === 'exif';
+  const clean = (values: unknown[]) => cleanValues(onlyWavTags ? values.map(decodeAgain) : values);
+  const credits = clean(taggedArtists.length > 0 ? taggedArtists : (common.artists ?? []));
+  const [albumArtist] = clean([common.albumartist, ...field('ALBUM ARTIST', 'ALBUM_ARTIST')]);
+  const [date] = clean([common.date, `${common.year ?? ''}`, ...field('YEAR', 'DATE')]);
   return {
-    title: cleanValues([common.title])[0],
+    title: clean([common.title])[0],
     artist: credits.join(', ') || albumArtist,
     artists: credits.flatMap(splitArtists).slice(0, MAX_NAMES),
-    album: cleanValues([common.album])[0],
+    album: clean([common.album])[0],
     albumArtist,
-    genres: cleanValues((common.genre ?? []).flatMap((genre) => genre.split(';'))),
+    genres: clean((common.genre ?? []).flatMap((genre) => genre.split(';'))),
     year: ordinal(numberIn(/\d{4}/.exec(date ?? '')?.[0])),
     // The parser misses some of these fields, and of repeated ones it keeps the last.
     trackNumber: ordinal(numberIn(field('TRACKNUMBER', 'TRACK')[0])) ?? ordinal(common.track.no),
