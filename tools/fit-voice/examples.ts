@@ -2,6 +2,7 @@ import { StoredIndex } from '../../src/core/search/index/storedIndex';
 import { candidatesFor, type Candidate } from '../../src/core/search/sound/candidates';
 import { evidenceFor } from '../../src/core/search/sound/evidence';
 import { guessesFor } from '../../src/core/search/sound/guesses';
+import { Pronouncer } from '../../src/core/search/sound/pronounce';
 import { leadArtistOf, readingsOfTitle } from '../../src/core/search/sound/readings';
 import { readRequest } from '../../src/core/search/sound/request';
 import { readingCountOf } from '../../src/core/search/sound/shortlist';
@@ -30,7 +31,10 @@ interface Variation {
   absentWeight?: number;
 }
 
-const titleKey = (title: string) => readingsOfTitle(title)[0]?.join('').replaceAll("'", '');
+const pronouncer = new Pronouncer();
+/** Titles that sound the same cannot be told apart, and count as one. */
+const titleKeys = (title: string) =>
+  readingsOfTitle(title).map((words) => pronouncer.say(words).join());
 const artistKey = (artist: string) => leadArtistOf(artist).join('').replace(/^the/, '');
 
 /** The request as it was heard, and in turn the other things that listeners and recognisers do. */
@@ -39,7 +43,7 @@ function variationsOf({ said, heard }: Pair, song: CatalogueSong, turn: number):
   const namesArtist = said.includes(' by ') && !/ by /i.test(song.title);
   const isMeant = (name: Candidate) =>
     name.kind === 'track' &&
-    titleKey(name.title) === titleKey(song.title) &&
+    titleKeys(name.title).includes(titleKeys(song.title)[0] ?? '') &&
     (!namesArtist || artistKey(name.artist) === artist);
   const asHeard = { kind: 'heard', weight: 1, absentWeight: 0.3, heard, isMeant };
 

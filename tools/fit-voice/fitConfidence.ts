@@ -67,7 +67,7 @@ async function main([catalogueFile = '', pairsFile = '']: string[]) {
   console.log(`Right / wrong plays in %, ${FOLDS}-fold cross-validated`);
   console.table(Object.fromEntries(table));
   writeFileSync(
-    'src/core/search/sound/confidenceWeights.json',
+    'src/core/search/sound/fitted/confidenceWeights.json',
     JSON.stringify(train(examples, random)),
   );
 }

@@ -103,4 +103,4 @@ for (let round = 0; round < ROUNDS; round++) {
   for (const { said, heard } of examples) countSteps(said, heard, scores, counts);
   scores = scoresFrom(counts, frequency);
 }
-writeFileSync('src/core/search/sound/soundScores.json', JSON.stringify(scores));
+writeFileSync('src/core/search/sound/fitted/soundScores.json', JSON.stringify(scores));

@@ -1,15 +1,15 @@
 """Learns how English letters sound: one decision tree per letter, from CMUdict.
 
-usage: fitSpelling.py > src/core/search/sound/spellingTrees.json
+usage: fitSpelling.py
 
-Common words weigh more, so the trees memorise their irregular spellings.
+Common words weigh more, so the trees memorise their irregular spellings. It also lists the
+commonest words.
 Needs the `pocketsphinx` and `scikit-learn` Python packages.
 """
 
 import json
 import math
 import re
-import sys
 from collections import Counter, defaultdict
 
 import numpy
@@ -29,6 +29,7 @@ LETTERS = "abcdefghijklmnopqrstuvwxyz'"
 QUESTIONS = {**{letter: letter for letter in LETTERS}, " ": " ", "*": "aeiouy"}
 WORD_COUNT = 45000
 SMALLEST_GAIN = 1.6
+COMMON_WORD_COUNT = 6000
 
 
 def read_words():
@@ -86,9 +87,17 @@ def write_tree(fitted, node=0):
     return yes if yes == no else f"{offset}{list(QUESTIONS)[question]}{yes}{no}"
 
 
+def save(name, value):
+    with open(f"src/core/search/sound/fitted/{name}.json", "w", encoding="utf-8") as file:
+        print(json.dumps(value, indent=2), file=file)
+
+
+words = read_words()
+save("commonWords", " ".join(word for word, _, _ in words[:COMMON_WORD_COUNT]))
+
 examples = defaultdict(list)
 answers = {letter: [letter in group for group in QUESTIONS.values()] for letter in LETTERS + " "}
-for word, sounds, weight in align_all(read_words()):
+for word, sounds, weight in align_all(words):
     padded = f"     {word}     "
     for at, sound in enumerate(sounds, 5):
         context = [answer for offset in OFFSETS for answer in answers[padded[at + offset]]]
@@ -102,5 +111,4 @@ for letter in LETTERS:
         criterion="entropy", min_impurity_decrease=SMALLEST_GAIN / sum(weights), random_state=1
     )
     trees[letter] = write_tree(learner.fit(contexts, labels, weights))
-json.dump(trees, sys.stdout, indent=2)
-print()
+save("spellingTrees", trees)

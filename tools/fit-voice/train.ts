@@ -2,10 +2,10 @@ import { activationsOf, confidencesOf, type Network } from '../../src/core/searc
 import type { Example } from './examples';
 
 const UNITS = 24;
-const EPOCHS = 14;
-const BATCH = 64;
+const EPOCHS = 30;
+const BATCH = 128;
 const FIRST_RATE = 0.01;
-const DECAY = 0.02;
+const DECAY = 0.1;
 
 /** The gradient of minus the log of the chance given to the right guesses, or else to none. */
 function addGradient(gradient: Network, network: Network, { evidence, isRight, weight }: Example) {

@@ -1,5 +1,5 @@
 import { PHONES } from './pronounce';
-import soundScores from './soundScores.json';
+import soundScores from './fitted/soundScores.json';
 
 /**
  * What is said is a run of symbols: phones, and after them these. "Play" and "by" have symbols of
@@ -7,6 +7,8 @@ import soundScores from './soundScores.json';
  */
 const extra = (...offsets: number[]) => offsets.map((offset) => PHONES.length + offset);
 export const PLAY = extra(0, 1, 2, 3);
+/** How many phones "play" has when it is heard rightly. */
+export const PLAY_LENGTH = 3;
 export const BY = extra(4, 5);
 export const END = extra(6);
 export const SYMBOL_COUNT = PHONES.length + 7;

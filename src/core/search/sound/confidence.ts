@@ -1,4 +1,4 @@
-import weights from './confidenceWeights.json';
+import weights from './fitted/confidenceWeights.json';
 
 /** A network with one hidden layer. Each unit is its output weight, its bias, then input weights. */
 export type Network = number[][];

@@ -1,9 +1,10 @@
-import { extend, finish, perfectScore, SCORE_UNIT } from './align';
+import { BY, extend, finish, perfectScore, SCORE_UNIT } from './align';
 import type { Guess, Named } from './guesses';
-import type { Request } from './request';
+import type { Request, Transcript } from './request';
+import { wordEvidenceFor } from './wordEvidence';
 
 const mean = (values: readonly number[]) =>
-  values.reduce((sum, value) => sum + value, 0) / Math.max(1, values.length);
+  values.reduce((sum, value) => sum + value, 0) / values.length;
 
 /** Scores grow with length, while what they prove levels off. */
 const squash = (score: number) => Math.asinh(score / (5 * SCORE_UNIT));
@@ -14,6 +15,16 @@ export function isSpelledBy(heard: readonly string[], { words, artist }: Guess<u
   return letters(heard) === letters(artist.length > 0 ? [...words, 'by', ...artist] : words);
 }
 
+/** What a name would score if it were exactly what follows the verb in this transcript. */
+function ceilingOf({ phones, afterVerb }: Transcript): number {
+  const nameStart = afterVerb.indexOf(Math.max(...afterVerb));
+  return finish(extend(afterVerb, phones.slice(nameStart), phones), phones);
+}
+
+/** The score for the transcript's ending alone, as "by" and these phones. */
+const endingScore = ({ phones }: Transcript, artist: readonly number[]) =>
+  finish(extend(new Array<number>(phones.length + 1).fill(0), [...BY, ...artist], phones), phones);
+
 /**
  * For each guess, the numbers that its confidence is drawn from. Changing them means fitting the
  * weights again (docs/voice-matching.md).
@@ -23,52 +34,45 @@ export function evidenceFor(
   { transcripts, pronouncer }: Request,
   librarySize: number,
 ): number[][] {
-  // What a name would score if it were exactly this transcript.
-  const ceilings = transcripts.map(({ phones, afterVerb }) =>
-    finish(extend(afterVerb, phones.slice(3), phones), phones),
-  );
+  const ceilings = transcripts.map(ceilingOf);
   const verbScores = transcripts.map(({ afterVerb }) => Math.max(...afterVerb));
-  const everHeard = new Set(transcripts.flatMap(({ words }) => words));
-  const alwaysHeard = [...everHeard].filter((word) =>
-    transcripts.every(({ words }) => words.includes(word)),
-  );
+  const verbScore = mean(verbScores);
+  const wordEvidenceOf = wordEvidenceFor(transcripts);
   const aboutRequest = [
     Math.log(librarySize + 10) / 5 - 1.5,
     Number(transcripts.length === 1),
     Number(transcripts.some(({ hasVerb }) => hasVerb)),
-    squash(mean(verbScores)),
-    squash(mean(ceilings)) - 2,
-    alwaysHeard.length / everHeard.size,
+    squash(Math.max(...verbScores)),
+    squash(mean(ceilings) - verbScore) - 2,
   ];
 
   return guesses.map((guess) => {
     const { scores, words, artist } = guess;
+    const hasArtist = artist.length > 0;
+    const artistPhones = pronouncer.say(artist);
     const shortfalls = scores.map((score, at) => score - (ceilings[at] ?? 0));
-    const titleScore = mean(guess.titleScores) - mean(verbScores);
+    const nameScores = scores.map((score, at) => score - (verbScores[at] ?? 0));
+    const artistScore = hasArtist ? mean(transcripts.map((t) => endingScore(t, artistPhones))) : 0;
+    const titleScore = mean(nameScores) - artistScore;
     const titleCeiling = perfectScore(pronouncer.say(words));
-    const artistCeiling = perfectScore(pronouncer.say(artist));
-    const artistScore = mean(scores) - mean(guess.titleScores);
     const spelled = transcripts.map((transcript) => Number(isSpelledBy(transcript.words, guess)));
-    const said = [...words, ...artist];
-    const lengthOf = (some: string[]) => some.join('').length / 10;
     return [
       ...aboutRequest,
-      mean(scores) / (20 * SCORE_UNIT),
-      squash(mean(scores)),
-      squash(Math.max(...scores)),
+      ...wordEvidenceOf(guess),
+      mean(nameScores) / (15 * SCORE_UNIT),
+      squash(mean(nameScores)),
+      squash(Math.max(...nameScores)),
       squash(mean(shortfalls)),
       squash(Math.max(...shortfalls)),
       squash(shortfalls[0] ?? 0),
       squash(titleScore),
       squash(titleScore - titleCeiling),
-      Number(artist.length > 0),
+      squash(mean(guess.titleScores) - verbScore - titleCeiling),
+      Number(hasArtist),
       squash(artistScore),
-      artist.length > 0 ? squash(artistScore - artistCeiling) : 0,
+      squash(artistScore - perfectScore(artistPhones)),
       spelled[0] ?? 0,
       Math.max(...spelled),
-      mean(words.map((word) => Number(everHeard.has(word)))),
-      lengthOf(words.filter((word) => !everHeard.has(word))),
-      lengthOf(alwaysHeard.filter((word) => word !== 'by' && !said.includes(word))),
       Number(guess.form === 'variant'),
       Number(guess.form === 'part'),
       words.join(' ').length / guess.whole.length - 1,

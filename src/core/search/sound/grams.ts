@@ -1,3 +1,4 @@
+import { PLAY_LENGTH } from './align';
 import { phonesNamed } from './pronounce';
 
 /** Phones that recognisers take for one another. */
@@ -21,7 +22,6 @@ FAMILIES.forEach((names, family) => phonesNamed(names).forEach((p) => (FAMILY_OF
 
 const SILENCE = FAMILIES.length;
 const BASE = FAMILIES.length + 1;
-const PLAY_LENGTH = 3;
 const [PLAY_END = 0, BY_END = 0] = phonesNamed('EY AY');
 
 /** A gram is three families in a row, and a zone: how far into the title, or in the artist. */

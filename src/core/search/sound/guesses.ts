@@ -1,5 +1,5 @@
 import { TARGET_KINDS, type TargetKind } from '../names';
-import { BY, extend, finish, type Alignment } from './align';
+import { BY, extend, finish, PLAY_LENGTH, type Alignment } from './align';
 import { isSpecialVersion, readingsOfArtist, readingsOfTitle } from './readings';
 import type { Request } from './request';
 
@@ -104,7 +104,7 @@ export function guessesFor<Item extends Named>(request: Request, items: readonly
       let best = { key: titleKey, artist: [] as string[], scores: finishAll(afterTitle) };
       for (const artist of artists) {
         const phones = pronouncer.say(artist);
-        if (longest <= 3 + titlePhones.length + phones.length / 2) continue;
+        if (longest <= PLAY_LENGTH + titlePhones.length + phones.length / 2) continue;
         const scores = finishAll(extendAll(afterTitle, [...BY, ...phones]));
         if (sum(scores) > sum(best.scores))
           best = { key: `${titleKey} ${phones.join()}`, artist, scores };

@@ -1,4 +1,4 @@
-import spellingTrees from './spellingTrees.json';
+import spellingTrees from './fitted/spellingTrees.json';
 
 /** The sounds of English, in ARPAbet. Everywhere else a phone is its index here. */
 export const PHONES = `AA AE AH AO AW AY B CH D DH EH ER EY F G HH IH IY JH K

@@ -43,6 +43,10 @@ export function readingsOfArtist(credit: string): string[][] {
   return distinctReadings([lead, joined, ...beginnings, credit, ...others]);
 }
 
+/** What follows the first name, short of the guests: "and the Pips". */
+export const restOfArtistOf = (credit: string) =>
+  spokenWordsOf(credit.replace(GUESTS, '')).slice(leadArtistOf(credit).length, MOST_WORDS);
+
 export const leadArtistOf = (credit: string) =>
   spokenWordsOf(credit.split(CREDIT_BREAK, 1).join('')).slice(0, MOST_WORDS);
 

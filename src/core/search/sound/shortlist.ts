@@ -1,7 +1,7 @@
 import type { Segment } from '../index/segment';
 import type { TargetKind } from '../names';
 import { TopScores } from '../topScores';
-import { BY, extend, finish, SCORE_UNIT } from './align';
+import { BY, extend, finish, PLAY_LENGTH, SCORE_UNIT } from './align';
 import { heardGramsOf, isArtistGram } from './grams';
 import type { Request, Transcript } from './request';
 import { READING } from './soundIndex';
@@ -12,14 +12,15 @@ interface Reading {
 }
 
 export const T = {
-  phoneCost: 8,
-  artistCost: 10,
-  budget: 3000,
+  phoneCost: 11,
+  artistCost: 8,
+  budget: 4500,
   least: 60,
-  most: 250,
-  margin: 12,
-  keep: 14,
-  share: 0.5,
+  most: 400,
+  margin: 14,
+  keep: 16,
+  share: 0.4,
+  top: 3,
 };
 
 const MOST_NAMES = 48;
@@ -76,15 +77,19 @@ export function readingsSharingGrams(
   return best.bestFirst().map(({ item }) => item);
 }
 
+/** The best of the title alone, with its first artist, and with the whole credit. */
 function quickScore({ segment, n }: Reading, { phones, afterVerb }: Transcript): number {
-  const title = segment.sounds.get(2 * n);
-  const afterTitle = extend(afterVerb, title, phones);
-  const alone = finish(afterTitle, phones);
-  const artist = segment.sounds.get(2 * n + 1);
-  const hasRoomForArtist =
-    artist.length > 0 && phones.length > 3 + title.length + artist.length / 2;
-  if (!hasRoomForArtist) return alone;
-  return Math.max(alone, finish(extend(extend(afterTitle, BY, phones), artist, phones), phones));
+  let alignment = afterVerb;
+  let unexplained = phones.length - PLAY_LENGTH;
+  let best = -Infinity;
+  for (let part = 0; part < 3; part++) {
+    const said = segment.sounds.get(3 * n + part);
+    if (part > 0 && (said.length === 0 || unexplained <= said.length / 2)) break;
+    alignment = extend(part === 1 ? extend(alignment, BY, phones) : alignment, said, phones);
+    best = Math.max(best, finish(alignment, phones));
+    unexplained -= said.length;
+  }
+  return best;
 }
 
 /** The few names that sound most like the request: first by shared grams, then by alignment. */
@@ -97,13 +102,13 @@ export function shortlist(
   // Short requests are the hard ones, and the cheap ones to align.
   const limit = Math.round(Math.min(T.most, Math.max(T.least, T.budget / first.phones.length)));
   const scored = readingsSharingGrams(segments, transcripts, limit)
-    .map((reading) => ({ ...reading, score: quickScore(reading, first) }))
+    .map((reading, rank) => ({ ...reading, rank, score: quickScore(reading, first) }))
     .sort((a, b) => b.score - a.score);
   // Counted by score, so that the recordings of one title take one place.
   const scores = [...new Set(scored.map(({ score }) => score))];
   const floor = Math.max(scores[T.keep - 1] ?? -Infinity, (scores[0] ?? 0) - T.margin * SCORE_UNIT);
   return scored
-    .filter(({ score }) => score >= floor)
+    .filter(({ score, rank }) => score >= floor || rank < T.top)
     .slice(0, MOST_NAMES)
     .map(({ segment, n }) => ({
       kind: segment.kind,

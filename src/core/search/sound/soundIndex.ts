@@ -3,13 +3,13 @@ import { slotOf } from '../index/slots';
 import type { Name } from '../names';
 import { artistGramsOf, titleGramsOf } from './grams';
 import { Pronouncer } from './pronounce';
-import { leadArtistOf, readingsOfTitle } from './readings';
+import { leadArtistOf, readingsOfTitle, restOfArtistOf } from './readings';
 
 /** Each way to say a playable name's title is one numbered reading. */
 export interface SoundIndex {
   /** Three lists, by reading: its slot, and how many phones its title and its artist have. */
   readings: PackedLists;
-  /** For reading n, list 2n has the title's phones and list 2n + 1 the lead artist's. */
+  /** Three lists of phones for each reading: the title, the first artist, the rest of the credit. */
   sounds: PackedLists;
   /** For each gram, the readings that have it. */
   grams: PackedLists;
@@ -29,6 +29,7 @@ export function* buildSoundIndex(names: readonly Name[]): Generator<void, SoundI
   const grams: number[][] = [];
   for (const name of names.filter(({ playable }) => playable)) {
     const artist = say(leadArtistOf(name.artist));
+    const restOfArtist = say(restOfArtistOf(name.artist));
     for (const title of readingsOfTitle(name.title).map(say)) {
       for (const gram of new Set([...titleGramsOf(title), ...artistGramsOf(artist)])) {
         (grams[gram] ??= []).push(slots.length);
@@ -36,7 +37,7 @@ export function* buildSoundIndex(names: readonly Name[]): Generator<void, SoundI
       slots.push(slotOf(name.id));
       titleLengths.push(title.length);
       artistLengths.push(artist.length);
-      sounds.push(title, artist);
+      sounds.push(title, artist, restOfArtist);
     }
     yield;
   }
