@@ -10,12 +10,8 @@ export { SAMPLE_SONGS } from './songs.mjs';
 
 /** @typedef {import('./songs.mjs').SampleSong} SampleSong */
 
-/**
- * @param {SampleSong} song
- * @returns {Buffer} The bytes of its file.
- */
-export function encodeSong(song) {
-  const { seconds = 32, cover = song.album ? drawCover(song.album) : null } = song;
+/** @param {SampleSong} song */
+export function tagsOf(song) {
   const fields = {
     TITLE: song.title,
     ARTIST: song.artist,
@@ -28,7 +24,16 @@ export function encodeSong(song) {
     LYRICS: song.lyrics,
     ...song.tags,
   };
-  const tags = Object.fromEntries(Object.entries(fields).filter(([, value]) => value != null));
+  return Object.fromEntries(Object.entries(fields).filter(([, value]) => value != null));
+}
+
+/**
+ * @param {SampleSong} song
+ * @returns {Buffer} The bytes of its file.
+ */
+export function encodeSong(song) {
+  const { seconds = 32, cover = song.album ? drawCover(song.album) : null } = song;
+  const tags = tagsOf(song);
   return song.path.endsWith('.flac')
     ? encodeFlac(compose(song.title ?? song.path, seconds), tags, cover)
     : encodeSilentMp3(seconds, tags, cover);

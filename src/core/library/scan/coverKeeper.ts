@@ -7,7 +7,7 @@ import { readCompanion } from '../withFile';
 
 /** The longest side of a stored cover: about the width of a phone's screen. */
 const COVER_PIXELS = 1000;
-const HASHED_BYTES = 4096;
+const HASHED_BYTES = 1024;
 
 /** The same picture gets the same name, from FNV-1a over bytes spread through it. */
 function nameOf(picture: Uint8Array): string {

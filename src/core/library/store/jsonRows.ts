@@ -17,7 +17,7 @@ export async function insertRows(
   const columns = Object.keys(first);
   await tx.run(
     `INSERT INTO ${table} (${columns.join(', ')})
-     SELECT ${columns.map((_, index) => `value ->> ${index}`).join(', ')} FROM json_each(?)
+     SELECT ${columns.map((_, index) => `value ->> ${index}`).join(', ')} FROM jsonb_each(?)
      WHERE true ON CONFLICT ${onConflict}`,
     [JSON.stringify(rows.map(Object.values))],
   );

@@ -1,5 +1,5 @@
 export const ascii = (bytes: Uint8Array, start: number, length: number) =>
-  String.fromCharCode(...bytes.subarray(start, start + length));
+  Reflect.apply(String.fromCharCode, null, bytes.subarray(start, start + length)) as string;
 
 /** An unsigned number, high byte first. ID3 sizes use only seven bits of each byte. */
 export const bigEndian = (bytes: Uint8Array, start: number, length: number, bitsPerByte = 8) =>

@@ -9,8 +9,9 @@ export interface ByteRange {
 /** The file itself failed, as opposed to its tags being damaged. */
 export class ReadFailure extends Error {}
 
-const BLOCK_BYTES = 32 * 1024;
+const BLOCK_BYTES = 16 * 1024;
 const BLOCKS_KEPT = 4;
+const NO_BYTES = new Uint8Array();
 
 /** The parser asks for a few bytes at a time. This turns hundreds of such reads into about three. */
 export class RangedFile {
@@ -24,11 +25,7 @@ export class RangedFile {
   /** Shorter than asked for at the end of the file. */
   async bytes(start: number, length: number): Promise<Uint8Array> {
     const end = Math.min(this.size, start + length);
-    if (end <= start) return new Uint8Array();
-    const block =
-      this.blocks.find((kept) => kept.start <= start && end <= kept.end) ??
-      (await this.load(start, end));
-    return block.bytes.subarray(start - block.start, end - block.start);
+    return this.kept(start, end) ?? this.load(start, end);
   }
 
   /** As much of a Blob as music-metadata uses. The `unread` ranges come back as zeros. */
@@ -45,11 +42,21 @@ export class RangedFile {
     let from = start;
     for (const gap of unread) {
       if (gap.end <= from || gap.start >= end) continue;
-      copy.set(await this.bytes(from, gap.start - from), from - start);
+      copy.set(this.kept(from, gap.start) ?? (await this.load(from, gap.start)), from - start);
       from = Math.min(end, gap.end);
     }
-    copy.set(await this.bytes(from, end - from), from - start);
+    copy.set(this.kept(from, end) ?? (await this.load(from, end)), from - start);
     return copy.buffer;
+  }
+
+  private kept(start: number, end: number): Uint8Array | null {
+    if (end <= start) return NO_BYTES;
+    for (const block of this.blocks) {
+      if (block.start <= start && end <= block.end) {
+        return block.bytes.subarray(start - block.start, end - block.start);
+      }
+    }
+    return null;
   }
 
   private async load(wantedStart: number, wantedEnd: number) {
@@ -59,8 +66,7 @@ export class RangedFile {
     const bytes = await this.file.read(start, end - start).catch((cause: unknown) => {
       throw new ReadFailure('The file could not be read.', { cause });
     });
-    const block = { start, end, bytes };
-    if (this.blocks.unshift(block) > BLOCKS_KEPT) this.blocks.pop();
-    return block;
+    if (this.blocks.unshift({ start, end, bytes }) > BLOCKS_KEPT) this.blocks.pop();
+    return bytes.subarray(wantedStart - start, wantedEnd - start);
   }
 }

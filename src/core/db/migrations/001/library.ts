@@ -9,19 +9,20 @@ function totals(
   isCounted: (row: string) => string,
   tally: (row: string, step: 1 | -1) => string,
 ) {
+  const name = `${table}_${watchedColumns.at(-1)}`;
   const update = `AFTER UPDATE OF ${watchedColumns.join(', ')} ON ${table}`;
   const changed = [
     `(${isCounted('old')}) IS NOT (${isCounted('new')})`,
     ...watchedColumns.slice(1).map((column) => `old.${column} IS NOT new.${column}`),
   ].join(' OR ');
   return `
-CREATE TRIGGER ${table}_inserted AFTER INSERT ON ${table} WHEN ${isCounted('new')}
+CREATE TRIGGER ${name}_inserted AFTER INSERT ON ${table} WHEN ${isCounted('new')}
 BEGIN ${tally('new', 1)} END;
-CREATE TRIGGER ${table}_deleted AFTER DELETE ON ${table} WHEN ${isCounted('old')}
+CREATE TRIGGER ${name}_deleted AFTER DELETE ON ${table} WHEN ${isCounted('old')}
 BEGIN ${tally('old', -1)} END;
-CREATE TRIGGER ${table}_left ${update} WHEN ${isCounted('old')} AND (${changed})
+CREATE TRIGGER ${name}_left ${update} WHEN ${isCounted('old')} AND (${changed})
 BEGIN ${tally('old', -1)} END;
-CREATE TRIGGER ${table}_entered ${update} WHEN ${isCounted('new')} AND (${changed})
+CREATE TRIGGER ${name}_entered ${update} WHEN ${isCounted('new')} AND (${changed})
 BEGIN ${tally('new', 1)} END;`;
 }
 
@@ -32,6 +33,7 @@ const tallySection = (list: string, sortKey: string, step: number) => `
 const tallyTracks = (table: string, which: string, step: number) => `
   UPDATE ${table} SET track_count = track_count + ${step} WHERE id ${which};`;
 
+const isSong = (row: string) => `${row}.visible AND ${row}.source = 'local'`;
 const hasTracks = (row: string) => `${row}.track_count > 0`;
 const linksVisibleTrack = (row: string) =>
   `(SELECT visible FROM tracks WHERE id = ${row}.track_id)`;
@@ -165,12 +167,11 @@ CREATE TABLE list_sections (
 
 ${totals(
   'tracks',
-  ['visible', 'sort_key', 'artist_sort_key', 'album_id', 'folder_id'],
-  (row) => `${row}.visible AND ${row}.source = 'local'`,
+  ['visible', 'sort_key', 'artist_sort_key', 'folder_id'],
+  isSong,
   (row, step) =>
     tallySection('songs', `${row}.sort_key`, step) +
     tallySection('songsByArtist', `${row}.artist_sort_key`, step) +
-    tallyTracks('albums', `= ${row}.album_id`, step) +
     tallyTracks('folders', `= ${row}.folder_id`, step) +
     tallyTracks(
       'artists',
@@ -182,6 +183,9 @@ ${totals(
       `IN (SELECT genre_id FROM track_genres WHERE track_id = ${row}.id)`,
       step,
     ),
+)}
+${totals('tracks', ['visible', 'album_id'], isSong, (row, step) =>
+  tallyTracks('albums', `= ${row}.album_id`, step),
 )}
 ${totals('track_artists', ['track_id'], linksVisibleTrack, (row, step) =>
   tallyTracks('artists', `= ${row}.artist_id`, step),
