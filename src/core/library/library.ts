@@ -190,7 +190,14 @@ export class Library {
          SELECT 1 FROM folders WHERE path > f.path || '/' AND path < f.path || '0' AND track_count > 0
        ) ORDER BY replace(path, '/', char(1)) COLLATE NOCASE`,
     );
-    return rows.map(toFolder);
+    // Folders such as /storage only lead to the music, and say nothing about it.
+    const lastPath = rows.at(-1)?.path ?? '';
+    const leadsToAll = (row: FolderRow) =>
+      !row.excluded &&
+      row.trackCount === 0 &&
+      row.path.startsWith('/') &&
+      lastPath.startsWith(`${row.path}/`);
+    return rows.slice(rows.findIndex((row) => !leadsToAll(row))).map(toFolder);
   }
 
   /** Without those that are excluded only as part of another. */

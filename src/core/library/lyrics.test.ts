@@ -24,7 +24,7 @@ describe('LRC', () => {
   });
 
   test('plain text keeps its verses, and no words are no lyrics', () => {
-    expect(parseLyrics('\nOne\r\n\r\nTwo\n')).toEqual(
+    expect(parseLyrics('\nOne\r\n\r\nTwo\0\n')).toEqual(
       timed([null, 'One'], [null, ''], [null, 'Two']),
     );
     expect(parseLyrics('[ti:Instrumental]\n[00:01.00]\n ')).toBeNull();

@@ -20,7 +20,13 @@ function splitTimes(line: string): { times: number[]; text: string } {
     const [, minutes, seconds, fraction = '0'] = match;
     times.push(Math.round((Number(minutes) * 60 + Number(`${seconds}.${fraction}`)) * 1000));
   }
-  return { times, text: rest.replace(WORD_TIME, '').replace(/\s+/g, ' ').trim() };
+  return {
+    times,
+    text: rest
+      .replace(WORD_TIME, '')
+      .replace(/[\s\p{Cc}]+/gu, ' ')
+      .trim(),
+  };
 }
 
 /** Reads LRC, or plain text. Null when there are no words. */

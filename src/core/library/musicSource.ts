@@ -1,3 +1,5 @@
+import type { Subscribe } from '../emitter';
+
 export type Access = 'granted' | 'denied' | 'notChosen';
 
 export interface FileRef {
@@ -49,6 +51,8 @@ export interface MusicSource {
   status(): Promise<{ access: Access; name: string | null }>;
   /** Prompts, where there is something to ask. */
   requestAccess(): Promise<void>;
+  /** Fires when access is granted by a prompt other than that of `requestAccess`. */
+  onAccessGranted?: Subscribe<void>;
   /** Lets the listener import files or choose another folder. */
   addMusic(): Promise<void>;
   /** Rejects when the list may be incomplete. */

@@ -1,4 +1,5 @@
 import { createStore, get, set } from 'idb-keyval';
+import { Emitter } from '../../core/emitter';
 import {
   FileUnavailable,
   type AudioFormat,
@@ -23,6 +24,7 @@ const MEDIA_TYPES: Record<AudioFormat, string> = {
 export function createMusicSource(): MusicSource {
   const saved = createStore('music-folder', 'choice');
   const probe = document.createElement('audio');
+  const granted = new Emitter<void>();
   let chosen: Promise<ChosenFolder | undefined> | undefined;
   const current = () =>
     (chosen ??= get<Choice>('folder', saved).then((choice) => choice && openChoice(choice)));
@@ -32,6 +34,13 @@ export function createMusicSource(): MusicSource {
     if (!choice) return;
     await set('folder', choice, saved);
     chosen = Promise.resolve(openChoice(choice));
+  }
+
+  /** A restart can cost the permission. The tap that starts a song may ask for it again. */
+  async function regainAccess() {
+    const folder = await current();
+    if (!folder || (await folder.isReadable()) || !navigator.userActivation.isActive) return;
+    if (await folder.askToRead().catch(() => false)) granted.emit();
   }
 
   async function fileAt(path: string): Promise<File> {
@@ -53,6 +62,7 @@ export function createMusicSource(): MusicSource {
       const folder = await current();
       await (folder ? folder.askToRead() : choose());
     },
+    onAccessGranted: granted.subscribe,
     addMusic: choose,
     async list(listing) {
       const folder = await current();
@@ -69,9 +79,7 @@ export function createMusicSource(): MusicSource {
       };
     },
     async open({ uri }) {
-      // A restart can cost the permission; the tap that starts a song may ask for it again.
-      const folder = await current();
-      if (navigator.userActivation?.isActive) await folder?.askToRead().catch(() => false);
+      await regainAccess();
       const url = URL.createObjectURL(await fileAt(uri));
       return { url, release: () => URL.revokeObjectURL(url) };
     },

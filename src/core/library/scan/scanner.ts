@@ -38,7 +38,9 @@ export class Scanner {
   private wanted = false;
   private restUntil = 0;
 
-  constructor(private readonly deps: ScanDeps & { notices: Notices }) {}
+  constructor(private readonly deps: ScanDeps & { notices: Notices }) {
+    deps.source.onAccessGranted?.(() => deps.notices.watch(this.start()));
+  }
 
   get kind(): MusicSource['kind'] {
     return this.deps.source.kind;
