@@ -54,7 +54,7 @@ const NEWEST_FIRST = { orderBy: 'id DESC' };
 const listed = (table: string) => ({ table, where: 'track_count > 0', totals: table });
 
 const mostPlayed = (playsOfRow: string) => ({
-  orderBy: `(SELECT sum(plays) FROM play_counts ${playsOfRow}) DESC, sort_key, id`,
+  orderBy: `(SELECT sum(play_counts.plays) FROM play_counts ${playsOfRow}) DESC, sort_key, id`,
 });
 
 export function albumsQuery(sort: SortOrder): ListQuery {
