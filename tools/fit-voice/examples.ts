@@ -1,7 +1,7 @@
 import { StoredIndex } from '../../src/core/search/index/storedIndex';
 import { candidatesFor, type Candidate } from '../../src/core/search/sound/candidates';
 import { evidenceFor } from '../../src/core/search/sound/evidence';
-import { guessesFor } from '../../src/core/search/sound/guesses';
+import { guessesFor, type Guess } from '../../src/core/search/sound/guesses';
 import { Pronouncer } from '../../src/core/search/sound/pronounce';
 import { leadArtistOf, readingsOfTitle } from '../../src/core/search/sound/readings';
 import { readRequest } from '../../src/core/search/sound/request';
@@ -9,6 +9,8 @@ import { readingCountOf } from '../../src/core/search/sound/shortlist';
 import { openCatalogue, type CatalogueSong } from '../node/catalogue';
 import { nodeClock } from '../node/nodeClock';
 import type { Pair } from './pairs';
+
+export type Asking = Omit<Pair, 'song'> & { song: CatalogueSong; number: number };
 
 /** A request as the network sees it. No right guess means that nothing should play. */
 export interface Example {
@@ -38,7 +40,7 @@ const titleKeys = (title: string) =>
 const artistKey = (artist: string) => leadArtistOf(artist).join('').replace(/^the/, '');
 
 /** The request as it was heard, and in turn the other things that listeners and recognisers do. */
-function variationsOf({ said, heard }: Pair, song: CatalogueSong, turn: number): Variation[] {
+function variationsOf({ said, heard, song, number: turn }: Asking): Variation[] {
   const artist = artistKey(song.artist ?? '');
   const namesArtist = said.includes(' by ') && !/ by /i.test(song.title);
   const isMeant = (name: Candidate) =>
@@ -76,51 +78,49 @@ function variationsOf({ said, heard }: Pair, song: CatalogueSong, turn: number):
   return other ? [asHeard, other] : [asHeard];
 }
 
+/** Words that are exactly another name do ask for that, whatever the pair was made from. */
+function asksForAnother({ kind, isMeant }: Variation, said: string, guesses: Guess<Candidate>[]) {
+  const isSaid = ({ words }: Guess<Candidate>) => `play ${words.join(' ')}` === said;
+  const others = guesses.filter((guess) => !isMeant(guess.item) && isSaid(guess));
+  if (kind === 'part') return others.some(({ form }) => form !== 'part');
+  return kind !== 'no verb' && others.length > 0 && !guesses.some(({ item }) => isMeant(item));
+}
+
 /** Runs the app's own matcher on a library of `songs`, up to the point where it weighs evidence. */
 export async function examplesIn(
   songs: readonly CatalogueSong[],
-  pairs: readonly (Pair & { number: number })[],
+  askings: readonly Asking[],
 ): Promise<Example[]> {
   const { db } = await openCatalogue(songs);
   const segments = await new StoredIndex(db, nodeClock).segments();
   const librarySize = readingCountOf(segments);
-  const songById = new Map(songs.map((song) => [song.id, song]));
+  const present = new Set(songs);
   const examples: Example[] = [];
-  for (const pair of pairs) {
-    const song = songById.get(pair.song);
-    for (const variation of song ? variationsOf(pair, song, pair.number) : []) {
-      const { heard, isMeant, absentWeight } = variation;
+  for (const asking of askings) {
+    const isAbsent = !present.has(asking.song);
+    for (const variation of variationsOf(asking)) {
+      const { kind, heard, isMeant } = variation;
+      const weight = isAbsent ? variation.absentWeight : variation.weight;
+      if (!weight) continue;
       const phrases = heard.flatMap((text) => /^play (.+)/.exec(text)?.[1] ?? []);
       const request = readRequest(
         phrases,
         heard.filter((text) => !text.startsWith('play ')),
       );
-      const candidates = await candidatesFor(db, segments, request);
-      const add = (kind: string, weight: number, names: Candidate[]) => {
-        const guesses = guessesFor(request, names);
-        const isRight = guesses.map(({ item }) => isMeant(item));
-        // Words that are exactly something else, or part of it, do ask for that.
-        const asksForOther =
-          !isRight.includes(true) || kind === 'part'
-            ? guesses.some(
-                (guess, at) =>
-                  !isRight[at] &&
-                  `play ${guess.words.join(' ')}` === (kind === 'part' ? heard[0] : pair.said) &&
-                  (kind !== 'part' || guess.form !== 'part'),
-              )
-            : false;
-        if (asksForOther && kind !== 'no verb' && kind !== 'artist') return;
-        const evidence = evidenceFor(guesses, request, librarySize);
-        const hasVerb = phrases.length > 0;
-        examples.push({ pair: pair.number, kind, weight, hasVerb, librarySize, evidence, isRight });
-      };
-      add(variation.kind, variation.weight, candidates);
-      if (absentWeight)
-        add(
-          `${variation.kind}, absent`,
-          absentWeight,
-          candidates.filter((name) => !isMeant(name)),
-        );
+      const guesses = guessesFor(request, await candidatesFor(db, segments, request));
+      const isRight = guesses.map(({ item }) => isMeant(item));
+      const said = kind === 'part' ? heard.join() : asking.said;
+      if (asksForAnother(variation, said, guesses) || (isAbsent && isRight.includes(true)))
+        continue;
+      examples.push({
+        pair: asking.number,
+        kind: isAbsent ? `${kind}, absent` : kind,
+        weight,
+        hasVerb: phrases.length > 0,
+        librarySize,
+        evidence: evidenceFor(guesses, request, librarySize),
+        isRight,
+      });
     }
   }
   await db.close();

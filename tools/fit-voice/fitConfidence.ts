@@ -3,32 +3,45 @@
 import { writeFileSync } from 'node:fs';
 import { seededRandom } from '../../bench/support/random';
 import { confidencesOf } from '../../src/core/search/sound/confidence';
-import { readCatalogue } from '../node/catalogue';
-import { examplesIn, type Example } from './examples';
+import { readCatalogue, type CatalogueSong } from '../node/catalogue';
+import { examplesIn, type Asking, type Example } from './examples';
 import { readPairs } from './pairs';
 import { train } from './train';
 
-const SMALL_LIBRARIES = [12, 150, 2500];
+const SMALL_LIBRARIES = [12, 150, 1500];
 const FOLDS = 3;
-const THRESHOLDS = [0.4, 0.5, 0.6, 0.7, 0.8];
+const THRESHOLDS = [0.5, 0.6, 0.65, 0.7];
+
+/** Asks for each song in the whole catalogue and in one small library, with and without it. */
+async function examplesFor(songs: CatalogueSong[], askings: Asking[]): Promise<Example[]> {
+  const examples = await examplesIn(songs, askings);
+  const share = Math.ceil(askings.length / SMALL_LIBRARIES.length);
+  for (const [turn, size] of SMALL_LIBRARIES.entries()) {
+    const some = askings.slice(turn * share, (turn + 1) * share);
+    const titles = new Set(some.map(({ song }) => song.title));
+    examples.push(
+      ...(await examplesIn(
+        songs.filter(({ title }) => !titles.has(title)),
+        some,
+      )),
+    );
+    for (let start = 0; start < some.length; start += size) {
+      const library = some.slice(start, start + size).map(({ song }) => song);
+      examples.push(...(await examplesIn(library, some.slice(start, start + 2 * size))));
+    }
+  }
+  return examples;
+}
 
 async function main([catalogueFile = '', pairsFile = '']: string[]) {
   const songs = readCatalogue(catalogueFile);
-  const pairs = readPairs(pairsFile).map((pair, number) => ({ ...pair, number }));
   const songById = new Map(songs.map((song) => [song.id, song]));
+  const askings = readPairs(pairsFile).flatMap((pair, number) => {
+    const song = songById.get(pair.song);
+    return song ? { ...pair, song, number } : [];
+  });
+  const examples = await examplesFor(songs, askings);
   const random = seededRandom(1);
-
-  const examples = await examplesIn(songs, pairs);
-  const wholeSize = examples[0]?.librarySize;
-  // Each pair is also asked of one smaller library, made of the songs of its neighbours.
-  const share = Math.floor(pairs.length / SMALL_LIBRARIES.length);
-  for (const [turn, size] of SMALL_LIBRARIES.entries()) {
-    for (let start = turn * share; start < (turn + 1) * share; start += size) {
-      const some = pairs.slice(start, Math.min(start + size, (turn + 1) * share));
-      const library = some.flatMap(({ song }) => songById.get(song) ?? []);
-      examples.push(...(await examplesIn(library, some)));
-    }
-  }
 
   const outcomes = Array.from({ length: FOLDS }, (_, fold) => {
     const isHeldOut = ({ pair }: Example) => Math.floor(pair / 12) % FOLDS === fold;
@@ -40,7 +53,7 @@ async function main([catalogueFile = '', pairsFile = '']: string[]) {
       const confidences = confidencesOf(evidence, network);
       const confidence = Math.max(0, ...confidences);
       const group = [
-        librarySize === wholeSize ? 'whole' : 'small',
+        librarySize > songs.length / 2 ? 'whole' : 'small',
         kind,
         hasVerb ? [] : 'verb lost',
       ];

@@ -6,12 +6,10 @@ import { StoredIndex } from './index/storedIndex';
 import type { Match, MatchOptions, Target } from './match';
 import { candidatesFor, type Candidate } from './sound/candidates';
 import type { Named } from './sound/guesses';
-import { judge, type Judgement } from './sound/judge';
+import { judge, MOST_OFFERED, type Judgement } from './sound/judge';
 import { readRequest } from './sound/request';
 import { readingCountOf } from './sound/shortlist';
 import { find, type SearchResults } from './typed/find';
-
-const MOST_OPTIONS = 3;
 
 /** Finds local music by typed words or by the sound of its name. Answers are never out of date. */
 export class Search {
@@ -44,7 +42,7 @@ export class Search {
       candidates,
       readingCountOf(segments),
     );
-    const options = await this.targetsOf(ranked.slice(0, verdict === 'sure' ? 1 : MOST_OPTIONS));
+    const options = await this.targetsOf(ranked.slice(0, verdict === 'sure' ? 1 : MOST_OFFERED));
     const [target] = options;
     if (!target) return { verdict: 'none' };
     return verdict === 'sure'

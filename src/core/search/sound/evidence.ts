@@ -1,6 +1,7 @@
 import { BY, extend, finish, perfectScore, SCORE_UNIT } from './align';
 import type { Guess, Named } from './guesses';
 import type { Request, Transcript } from './request';
+import { CLEAR_LEAD } from './shortlist';
 import { wordEvidenceFor } from './wordEvidence';
 
 const mean = (values: readonly number[]) =>
@@ -37,9 +38,11 @@ export function evidenceFor(
   const ceilings = transcripts.map(ceilingOf);
   const verbScores = transcripts.map(({ afterVerb }) => Math.max(...afterVerb));
   const verbScore = mean(verbScores);
+  const meanScores = guesses.map(({ scores }) => mean(scores));
   const wordEvidenceOf = wordEvidenceFor(transcripts);
   const aboutRequest = [
-    Math.log(librarySize + 10) / 5 - 1.5,
+    // Rounded, or the fit could tell the libraries that lack a song by their size.
+    Math.round(Math.log(librarySize + 10)) / 5 - 1.5,
     Number(transcripts.length === 1),
     Number(transcripts.some(({ hasVerb }) => hasVerb)),
     squash(Math.max(...verbScores)),
@@ -55,6 +58,7 @@ export function evidenceFor(
     const artistScore = hasArtist ? mean(transcripts.map((t) => endingScore(t, artistPhones))) : 0;
     const titleScore = mean(nameScores) - artistScore;
     const titleCeiling = perfectScore(pronouncer.say(words));
+    const rivalScores = meanScores.filter((_, at) => guesses[at]?.item !== guess.item);
     const spelled = transcripts.map((transcript) => Number(isSpelledBy(transcript.words, guess)));
     return [
       ...aboutRequest,
@@ -78,6 +82,7 @@ export function evidenceFor(
       words.join(' ').length / guess.whole.length - 1,
       Number((guess.item.kind ?? 'track') !== 'track'),
       Math.log(guess.meanings.length),
+      squash(Math.min(CLEAR_LEAD, mean(scores) - Math.max(...rivalScores))),
     ];
   });
 }

@@ -38,13 +38,16 @@ export type Guess<Item> = SharedGuess<Item> & Meaning<Item>;
 
 const sum = (scores: readonly number[]) => scores.reduce((total, score) => total + score, 0);
 
+const isRunOf = (words: readonly string[], text: string) =>
+  ` ${text} `.includes(` ${words.join(' ')} `);
+
 /** The request's words, or those before a "by", if they are a run of the title's words. */
 function partsHeard(title: string, { transcripts }: Request): string[][] {
   const words = transcripts.find(({ hasVerb }) => hasVerb)?.words ?? [];
   const ends = words.flatMap((word, at) => (word === 'by' && at > 0 ? at : []));
   return [words.length, ...ends]
     .map((end) => words.slice(0, end))
-    .filter((part) => ` ${title} `.includes(` ${part.join(' ')} `));
+    .filter((part) => isRunOf(part, title));
 }
 
 function waysToSay(title: string, request: Request): WayToSay[] {
@@ -64,15 +67,16 @@ function waysToSay(title: string, request: Request): WayToSay[] {
 
 /** Among names that sound the same: a song, spelled as heard, a favorite, often played, plain. */
 function likeliest<Item extends Named>(meanings: Meaning<Item>[], request: Request) {
-  const heard = request.transcripts[0]?.words.join(' ') ?? '';
+  const heard = request.transcripts[0]?.words ?? [];
   const ranksOf = ({ item, form, words }: Meaning<Item>) => [
     FORMS.indexOf(form),
     TARGET_KINDS.indexOf(item.kind ?? 'track'),
-    Number(!heard.includes(words.join(' '))),
+    Number(!isRunOf(words, heard.join(' '))),
     -(item.favorite ?? 0),
     -(item.plays ?? 0),
     Number(isSpecialVersion(item.title)),
-    item.title.length,
+    // "Low Water" rather than "Low Water (Part 2)".
+    readingsOfTitle(item.title).length,
   ];
   return meanings.reduce((best, meaning) => {
     const bestRanks = ranksOf(best);

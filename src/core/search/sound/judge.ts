@@ -1,7 +1,7 @@
 import { confidencesOf } from './confidence';
 import { evidenceFor, isSpelledBy } from './evidence';
-import { guessesFor, type Named } from './guesses';
-import type { Request } from './request';
+import { guessesFor, type Guess, type Named } from './guesses';
+import type { Request, Transcript } from './request';
 
 export interface Judgement<Item> {
   verdict: 'sure' | 'unsure' | 'none';
@@ -13,11 +13,29 @@ export interface Judgement<Item> {
   ranked: Item[];
 }
 
-export const SURE = 0.6;
+const SURE = 0.63;
 const WORTH_OFFERING = 0.01;
-const WORTH_ASKING = 0.03;
-/** Without a clear "play" the sentence may not be about music at all. */
-const WORTH_ASKING_WITHOUT_VERB = 0.5;
+export const MOST_OFFERED = 3;
+
+/** How likely the offer must be to hold the right name before the listener is asked. */
+function worthAsking([first, ...others]: readonly Transcript[]): number {
+  // Without a clear "play" the sentence may not be about music at all.
+  if (!first?.hasVerb) return 0.5;
+  // Typed text and a recogniser without doubts give one transcript, which is seldom far off.
+  return others.length === 0 ? 0.25 : 0.04;
+}
+
+/** An item may be guessed in several ways, and their chances add up. */
+function likeliestFirst<Item>(guesses: readonly Guess<Item>[], confidences: readonly number[]) {
+  const chances = new Map<Item, number>();
+  guesses.forEach(({ item }, at) =>
+    chances.set(item, (chances.get(item) ?? 0) + (confidences[at] ?? 0)),
+  );
+  return [...chances]
+    .map(([item, chance]) => ({ item, chance }))
+    .filter(({ chance }) => chance >= WORTH_OFFERING)
+    .sort((a, b) => b.chance - a.chance);
+}
 
 /** Decides which of the items was asked for, if any. They stand for `librarySize` names. */
 export function judge<Item extends Named>(
@@ -25,25 +43,26 @@ export function judge<Item extends Named>(
   items: readonly Item[],
   librarySize: number,
 ): Judgement<Item> {
-  const [first] = request.transcripts;
-  const guesses = first ? guessesFor(request, items) : [];
-  const confidences = confidencesOf(evidenceFor(guesses, request, librarySize));
-  const byItem = new Map<Item, number>();
-  guesses.forEach(({ item }, at) =>
-    byItem.set(item, (byItem.get(item) ?? 0) + (confidences[at] ?? 0)),
+  const { transcripts } = request;
+  const [first] = transcripts;
+  if (!first) return { verdict: 'none', confidence: 0, exact: false, ranked: [] };
+  const guesses = guessesFor(request, items);
+  const likely = likeliestFirst(guesses, confidencesOf(evidenceFor(guesses, request, librarySize)));
+  const ranked = likely.map(({ item }) => item);
+  const confidence = likely[0]?.chance ?? 0;
+  const wholeNames = guesses.filter(({ form }) => first.hasVerb && form !== 'part');
+  const exact = wholeNames.some(
+    (guess) => guess.item === ranked[0] && isSpelledBy(first.words, guess),
   );
-  const likely = [...byItem].filter(([, p]) => p >= WORTH_OFFERING).sort((a, b) => b[1] - a[1]);
-
-  const [best, confidence = 0] = likely[0] ?? [];
-  if (!first || confidence < (first.hasVerb ? WORTH_ASKING : WORTH_ASKING_WITHOUT_VERB)) {
-    return { verdict: 'none', confidence, exact: false, ranked: [] };
+  if (confidence >= SURE || (exact && transcripts.length === 1)) {
+    return { verdict: 'sure', confidence, exact, ranked };
   }
-  return {
-    verdict: confidence >= SURE ? 'sure' : 'unsure',
-    confidence,
-    exact: guesses.some(
-      (guess) => guess.item === best && guess.form !== 'part' && isSpelledBy(first.words, guess),
-    ),
-    ranked: likely.map(([item]) => item),
-  };
+
+  const inOffer = likely.slice(0, MOST_OFFERED).reduce((sum, { chance }) => sum + chance, 0);
+  // The right title by another artist is no match, but worth a question.
+  const covers = wholeNames
+    .filter(({ words }) => first.words.join(' ').startsWith(`${words.join(' ')} by `))
+    .map(({ item }) => item);
+  const offer = [...new Set([...(inOffer >= worthAsking(transcripts) ? ranked : []), ...covers])];
+  return { verdict: offer.length > 0 ? 'unsure' : 'none', confidence, exact, ranked: offer };
 }

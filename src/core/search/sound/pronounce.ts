@@ -9,7 +9,8 @@ export const phonesNamed = (names: string) => names.split(' ').map((name) => PHO
 /** Which neighbours of a letter a tree may ask about. */
 const OFFSETS = [-4, -3, -2, -1, 1, 2, 3, 4, 5];
 const FIRST_PHONE_CODE = 'A'.charCodeAt(0);
-const INITIALS = /^[b-df-hj-np-tv-xz]{2,3}$/;
+/** Without a vowel a word is spelled out, unless it is long and has an l, m, n or r to lean on. */
+const INITIALS = /^([b-df-hj-np-tv-xz]{2,3}|[b-df-hjkpqstv-xz]{4,})$/;
 
 type Tree = { phones: number[] } | { offset: number; letters: string; yes: Tree; no: Tree };
 

@@ -11,19 +11,22 @@ interface Reading {
   n: number;
 }
 
-export const T = {
-  phoneCost: 11,
-  artistCost: 8,
-  budget: 4500,
-  least: 60,
-  most: 400,
-  margin: 14,
-  keep: 16,
-  share: 0.4,
-  top: 3,
-};
+/** What each phone of a name must earn in shared grams, so that long names gain nothing by chance. */
+const TITLE_PHONE_COST = 11;
+const ARTIST_PHONE_COST = 8;
+/** The share of a gram's weight that depends on how many alternatives have it. */
+const AGREEMENT_SHARE = 0.4;
 
+/** Short requests are the hard ones and the cheap ones to align, so they get more readings. */
+const readingsToAlign = (phoneCount: number) =>
+  Math.round(Math.min(400, Math.max(60, 4500 / phoneCount)));
+
+/** A name that scores this far below another has no chance. */
+export const CLEAR_LEAD = 14 * SCORE_UNIT;
+const MOST_SCORES = 16;
 const MOST_NAMES = 48;
+/** The best by grams stay whatever their score, since they may fit a later alternative. */
+const KEPT_BY_GRAMS = 3;
 
 export const readingCountOf = (segments: readonly Segment[]) =>
   segments.reduce((count, { readings }) => count + readings.sizeOf(READING.slot), 0);
@@ -38,19 +41,18 @@ function weighGrams(segments: readonly Segment[], transcripts: readonly Transcri
   const total = readingCountOf(segments) + 1000;
   return [...votes].map(([gram, count]) => {
     const holders = segments.reduce((sum, { grams }) => sum + grams.sizeOf(gram), 3);
-    const agreement = 1 - T.share + (T.share * count) / transcripts.length;
+    const agreement = 1 - AGREEMENT_SHARE + (AGREEMENT_SHARE * count) / transcripts.length;
     return { gram, weight: Math.round(SCORE_UNIT * agreement * Math.log(total / holders)) };
   });
 }
 
-export function readingsSharingGrams(
+function readingsSharingGrams(
   segments: readonly Segment[],
   transcripts: readonly Transcript[],
   limit: number,
 ): Reading[] {
   const weights = weighGrams(segments, transcripts);
   const best = new TopScores<Reading>(limit);
-  const { phoneCost, artistCost } = T;
   for (const segment of segments) {
     const titleLengths = segment.readings.get(READING.titleLength);
     const artistLengths = segment.readings.get(READING.artistLength);
@@ -69,8 +71,8 @@ export function readingsSharingGrams(
       const title = inTitle[n] ?? 0;
       const artist = inArtist[n] ?? 0;
       if (title + artist <= floor) continue;
-      const forArtist = Math.max(0, artist - artistCost * (artistLengths[n] ?? 0));
-      best.add(title - phoneCost * (titleLengths[n] ?? 0) + forArtist, { segment, n });
+      const forArtist = Math.max(0, artist - ARTIST_PHONE_COST * (artistLengths[n] ?? 0));
+      best.add(title - TITLE_PHONE_COST * (titleLengths[n] ?? 0) + forArtist, { segment, n });
       floor = Math.max(best.floor, 0);
     }
   }
@@ -99,16 +101,14 @@ export function shortlist(
 ): { kind: TargetKind; id: number }[] {
   const [first] = transcripts;
   if (!first) return [];
-  // Short requests are the hard ones, and the cheap ones to align.
-  const limit = Math.round(Math.min(T.most, Math.max(T.least, T.budget / first.phones.length)));
-  const scored = readingsSharingGrams(segments, transcripts, limit)
+  const scored = readingsSharingGrams(segments, transcripts, readingsToAlign(first.phones.length))
     .map((reading, rank) => ({ ...reading, rank, score: quickScore(reading, first) }))
     .sort((a, b) => b.score - a.score);
   // Counted by score, so that the recordings of one title take one place.
   const scores = [...new Set(scored.map(({ score }) => score))];
-  const floor = Math.max(scores[T.keep - 1] ?? -Infinity, (scores[0] ?? 0) - T.margin * SCORE_UNIT);
+  const floor = Math.max(scores[MOST_SCORES - 1] ?? -Infinity, (scores[0] ?? 0) - CLEAR_LEAD);
   return scored
-    .filter(({ score, rank }) => score >= floor || rank < T.top)
+    .filter(({ score, rank }) => score >= floor || rank < KEPT_BY_GRAMS)
     .slice(0, MOST_NAMES)
     .map(({ segment, n }) => ({
       kind: segment.kind,

@@ -8,6 +8,7 @@ const SYMBOLS: [RegExp, string][] = [
   [/[`‘’ʼ]/g, "'"],
   [/\$(\d[\d,]*)/g, '$1 dollars'],
   [/#(?=\d)|\bno\. ?(?=\d)/g, ' number '],
+  [/(\d):00\b/g, "$1 o'clock"],
   [/[&+]/g, ' and '],
   [/%/g, ' percent '],
   [/@/g, ' at '],

@@ -11,7 +11,7 @@ export function typoKeysOf(word: string): number[] {
   if (word.length < SHORTEST_WORD) return [];
   const [a = 0, b = 0, c = 0, d] = [...word.slice(0, 4)].map((letter) => letter.charCodeAt(0));
   const hash = (x: number, y: number, z: number) => (x * 961 + y * 31 + z) % KEY_COUNT;
-  if (d === undefined) return [hash(a, b, c)];
+  if (d === undefined) return [hash(a, b, c), hash(0, a, b), hash(0, a, c), hash(0, b, c)];
   return [hash(a, b, c), hash(a, b, d), hash(a, c, d), hash(b, c, d)];
 }
 
