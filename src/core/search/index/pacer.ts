@@ -5,12 +5,12 @@ const SLICE_MS = 8;
 
 /** Runs long work in slices, between which touches and drawing get their turn. */
 export async function runPaced<Result>(clock: Clock, work: Generator<void, Result>) {
-  let sliceStart = clock.now();
   for (;;) {
-    const step = work.next();
-    if (step.done) return step.value;
-    if (clock.now() - sliceStart < SLICE_MS) continue;
     await wait(clock, 0);
-    sliceStart = clock.now();
+    const sliceEnd = clock.now() + SLICE_MS;
+    do {
+      const step = work.next();
+      if (step.done) return step.value;
+    } while (clock.now() < sliceEnd);
   }
 }

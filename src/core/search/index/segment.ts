@@ -23,6 +23,7 @@ export interface StoredSegment {
 export function* buildSegment(names: readonly Name[]): Generator<void, StoredSegment> {
   const { vocabulary, uses, nearWords, titleSizes } = yield* buildWordIndex(names);
   const { readings, sounds, grams } = yield* buildSoundIndex(names);
+  yield;
   return {
     vocabulary: vocabulary.join(' '),
     lists: PackedLists.toBytes([uses, nearWords, titleSizes, readings, sounds, grams]),

@@ -19,7 +19,7 @@ const AGREEMENT_SHARE = 0.4;
 
 /** Short requests are the hard ones and the cheap ones to align, so they get more readings. */
 const readingsToAlign = (phoneCount: number) =>
-  Math.round(Math.min(400, Math.max(60, 4500 / phoneCount)));
+  Math.round(Math.min(400, Math.max(24, 80_000 / phoneCount ** 2)));
 
 /** A name that scores this far below another has no chance. */
 export const CLEAR_LEAD = 14 * SCORE_UNIT;
@@ -56,23 +56,27 @@ function readingsSharingGrams(
   for (const segment of segments) {
     const titleLengths = segment.readings.get(READING.titleLength);
     const artistLengths = segment.readings.get(READING.artistLength);
-    const inTitle = new Int32Array(titleLengths.length);
-    const inArtist = new Int32Array(titleLengths.length);
+    // Without a JIT each array read counts, so the artist's share rides in a total's upper half.
+    const totals = new Int32Array(titleLengths.length);
     for (const { gram, weight } of weights) {
-      const sums = isArtistGram(gram) ? inArtist : inTitle;
+      const gain = isArtistGram(gram) ? weight + (weight << 16) : weight;
       const holders = segment.grams.get(gram);
       for (let at = holders.length - 1; at >= 0; at--) {
         const n = holders[at] ?? 0;
-        sums[n] = (sums[n] ?? 0) + weight;
+        totals[n] = (totals[n] ?? 0) + gain;
       }
     }
     let floor = Math.max(best.floor, 0);
-    for (let n = 0, count = inTitle.length; n < count; n++) {
-      const title = inTitle[n] ?? 0;
-      const artist = inArtist[n] ?? 0;
-      if (title + artist <= floor) continue;
-      const forArtist = Math.max(0, artist - ARTIST_PHONE_COST * (artistLengths[n] ?? 0));
-      best.add(title - TITLE_PHONE_COST * (titleLengths[n] ?? 0) + forArtist, { segment, n });
+    for (let n = 0, count = totals.length; n < count; n++) {
+      const total = totals[n] ?? 0;
+      if ((total & 0xffff) <= floor) continue;
+      const inArtist = total >> 16;
+      const artistCost = ARTIST_PHONE_COST * (artistLengths[n] ?? 0);
+      const cost =
+        TITLE_PHONE_COST * (titleLengths[n] ?? 0) + (inArtist < artistCost ? inArtist : artistCost);
+      const score = (total & 0xffff) - cost;
+      if (score <= best.floor) continue;
+      best.add(score, { segment, n });
       floor = Math.max(best.floor, 0);
     }
   }
