@@ -16,7 +16,7 @@ test('acceptance 2: of 12 files, the 11 of 30 s or more are listed and grouped',
 
   await press('tab', 'Library');
   // iOS needs no permission for the app's own folder.
-  if (Platform.OS === 'android') await press('button', 'Grant access');
+  if (Platform.OS === 'android') await act(() => app.scanner.requestAccess());
   await screen.findByText('Walk by the Sea');
   expect(songRows()).toHaveLength(11);
   expect(screen.queryByText('Sound Check')).toBeNull();

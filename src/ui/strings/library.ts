@@ -8,7 +8,7 @@ import type { NoticeTexts } from './noticeTexts';
 /** Each completes a sentence that starts with the file's name. */
 const problemReasons: Record<ProblemReason, string> = {
   unreadable: 'could not be opened',
-  notAudio: 'holds no audio that we know',
+  notAudio: 'holds no audio in a known format',
   damagedTags: 'is cut off or has damaged tags, so it is listed by its file name',
   coverTooLarge: 'has a cover that is too large to show',
   tooDeep: `lies more than ${LIMITS.folderDepth} folders deep`,
