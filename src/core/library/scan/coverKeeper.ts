@@ -1,6 +1,7 @@
 import type { CoverStore } from '../coverStore';
 import { LIMITS } from '../limits';
 import type { MusicSource } from '../musicSource';
+import { remembering } from '../remembering';
 import { mimeTypeOf } from '../tags/fileType';
 import { pictureSize } from '../tags/pictureSize';
 import { readCompanion } from '../withFile';
@@ -27,7 +28,10 @@ export function isTooLarge(picture: Uint8Array): boolean {
 /** Stores each picture of one scan once. Its answers are names, or null for no usable picture. */
 export class CoverKeeper {
   private readonly stored = new Map<string, Promise<string | null>>();
-  private readonly files = new Map<string, Promise<string | null>>();
+
+  readonly keepFile = remembering(async (path: string) =>
+    this.keep(await readCompanion(this.source, path, LIMITS.coverBytes)),
+  );
 
   constructor(
     private readonly covers: CoverStore,
@@ -40,14 +44,6 @@ export class CoverKeeper {
     // A song is worth listing even when its cover cannot be decoded or stored.
     const saving = this.stored.get(name) ?? this.save(name, picture).catch(() => null);
     this.stored.set(name, saving);
-    return saving;
-  }
-
-  keepFile(path: string): Promise<string | null> {
-    const saving =
-      this.files.get(path) ??
-      readCompanion(this.source, path, LIMITS.coverBytes).then((picture) => this.keep(picture));
-    this.files.set(path, saving);
     return saving;
   }
 

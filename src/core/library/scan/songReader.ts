@@ -1,7 +1,8 @@
 import type { CoverStore } from '../coverStore';
-import type { ListedFile, MusicSource, OpenFile } from '../musicSource';
+import type { AudioFormat, ListedFile, MusicSource, OpenFile } from '../musicSource';
 import { folderOf } from '../paths';
 import type { ProblemReason } from '../problems';
+import { remembering } from '../remembering';
 import { completeSong, type Song } from '../song';
 import { albumGroupOf } from '../store/albumOwners';
 import { readTags } from '../tags/readTags';
@@ -17,6 +18,7 @@ export interface Reading {
 /** Turns the files of one scan into songs, reading each album's cover from only one of them. */
 export class SongReader {
   private readonly keeper: CoverKeeper;
+  private readonly canPlay = remembering((format: AudioFormat) => this.source.canPlay(format));
   private readonly albumCovers = new Map<string, string>();
   /** Where the last song's album had a cover, so that the next is likely to share it. */
   private readonly coveredFolders = new Set<string>();
@@ -68,7 +70,7 @@ export class SongReader {
     }
 
     const { uri, path, stamp } = file;
-    const playable = this.source.canPlay(format);
+    const playable = this.canPlay(format);
     const facts = { uri, path, stamp, size: opened.size, durationMs, artwork, playable };
     const problem = !tags ? 'damagedTags' : picture && isTooLarge(picture) ? 'coverTooLarge' : null;
     return { file, song: completeSong({ ...tags, ...facts }), problem };

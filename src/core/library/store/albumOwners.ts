@@ -33,12 +33,11 @@ function positionsCollide(members: GroupMember[]): boolean {
 
 /** Says whose album each song of one group is on. Null stands for a compilation. */
 export function albumOwners(members: GroupMember[]): (member: GroupMember) => string | null {
-  const tagged = new Map(
-    members.flatMap(({ albumArtist }) => (albumArtist ? [[fold(albumArtist), albumArtist]] : [])),
-  );
+  const spellings = [...new Set(members.map(({ albumArtist }) => albumArtist))];
+  const tagged = new Map(spellings.flatMap((name) => (name ? [[fold(name), name]] : [])));
   const [onlyTagged = null] = tagged.values();
   const oneArtist = new Set(members.map(({ firstArtist }) => firstArtist)).size === 1;
-  const severalAlbums = tagged.size > 1 || positionsCollide(members);
+  const severalAlbums = tagged.size > 1 || (!oneArtist && positionsCollide(members));
   return ({ albumArtist, firstArtist }) => {
     if (albumArtist) return albumArtist;
     if (severalAlbums) return firstArtist;

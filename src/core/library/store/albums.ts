@@ -1,5 +1,6 @@
 import type { Transaction } from '../../db/database';
 import { fold } from '../../search/fold';
+import { remembering } from '../remembering';
 import { splitArtists, VARIOUS_ARTISTS } from '../song';
 import { sortKey } from '../sortKey';
 import type { TrackId } from '../track';
@@ -30,10 +31,14 @@ function planAlbums(members: Member[]): Map<string, PlannedAlbum> {
   const albums = new Map<string, PlannedAlbum>();
   for (const [groupKey, group] of groups) {
     const ownerOf = albumOwners(group);
+    const titleKey = groupKey.slice(groupKey.lastIndexOf('\n'));
+    // Nothing but its folder tells one untagged compilation from another of the same name.
+    const keyOf = remembering((owner: string | null) =>
+      owner === null ? `\n${groupKey}` : fold(owner) + titleKey,
+    );
     for (const member of group) {
       const owner = ownerOf(member);
-      // Nothing but its folder tells one untagged compilation from another of the same name.
-      const key = owner === null ? `\n${groupKey}` : `${fold(owner)}\n${fold(member.album)}`;
+      const key = keyOf(owner);
       const album = albums.get(key) ?? {
         title: member.album,
         artist: owner ?? VARIOUS_ARTISTS,

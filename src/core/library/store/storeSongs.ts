@@ -1,6 +1,7 @@
 import type { Transaction } from '../../db/database';
 import { fallbackTitle, type Song } from '../song';
 import { folderOf } from '../paths';
+import { remembering } from '../remembering';
 import { sortKey } from '../sortKey';
 import type { TrackId } from '../track';
 import { albumGroupOf } from './albumOwners';
@@ -41,6 +42,7 @@ export async function storeSongs(
     songs.flatMap(({ genres }) => genres),
   );
 
+  const artistSortKey = remembering(sortKey);
   const rows = songs.map((song) => ({
     id: song.id,
     added_at: now,
@@ -49,6 +51,7 @@ export async function storeSongs(
     visible: !excluded.has(folderOf(song.path)),
     folder_id: folderId(folderOf(song.path)),
     artist_id: artistId(song.artists[0] ?? song.artist),
+    artist_sort_key: artistSortKey(song.artist),
     ...columnsOf(song),
   }));
   const replaced = Object.keys(rows[0] ?? {})
@@ -98,7 +101,6 @@ function columnsOf(song: Song) {
     artwork: song.artwork,
     playable: song.playable,
     sort_key: sortKey(song.title),
-    artist_sort_key: sortKey(song.artist),
     file_sort_key: sortKey(fallbackTitle(song.path)),
     track_gain_db: song.loudness.trackGainDb,
     track_peak: song.loudness.trackPeak,

@@ -6,6 +6,13 @@ export interface ByteRange {
   end: number;
 }
 
+/** A range to leave out of a file, and the size fields that must then be smaller. */
+export interface Cut extends ByteRange {
+  patches: { at: number; bytes: number[] }[];
+}
+
+export const NO_CUT: Cut = { start: 0, end: 0, patches: [] };
+
 /** The file itself failed, as opposed to its tags being damaged. */
 export class ReadFailure extends Error {}
 
@@ -28,24 +35,28 @@ export class RangedFile {
     return this.kept(start, end) ?? this.load(start, end);
   }
 
-  /** As much of a Blob as music-metadata uses. The `unread` ranges come back as zeros. */
-  asBlob(type: string, unread: ByteRange[]): Blob {
+  /** As much of a Blob as music-metadata uses, of the file as it would be after the cut. */
+  asBlob(type: string, cut: Cut): Blob {
     const slice = (start: number, end: number) => ({
-      arrayBuffer: () => this.copy(start, end, unread),
+      arrayBuffer: () => this.copy(start, end, cut),
     });
-    return { size: this.size, type, slice } as Blob;
+    return { size: this.size - (cut.end - cut.start), type, slice } as Blob;
   }
 
-  private async copy(start: number, end: number, unread: ByteRange[]): Promise<ArrayBuffer> {
+  private async copy(start: number, end: number, cut: Cut): Promise<ArrayBuffer> {
     if (end - start > LIMITS.tagBytes) throw new RangeError('The tag is too large.');
     const copy = new Uint8Array(end - start);
-    let from = start;
-    for (const gap of unread) {
-      if (gap.end <= from || gap.start >= end) continue;
-      copy.set(this.kept(from, gap.start) ?? (await this.load(from, gap.start)), from - start);
-      from = Math.min(end, gap.end);
+    const seam = Math.max(start, Math.min(end, cut.start));
+    if (start < seam) {
+      copy.set(this.kept(start, seam) ?? (await this.load(start, seam)));
+      for (const { at, bytes } of cut.patches) {
+        // A typed array ignores writes outside itself.
+        bytes.forEach((byte, index) => (copy[at + index - start] = byte));
+      }
     }
-    copy.set(this.kept(from, end) ?? (await this.load(from, end)), from - start);
+    const from = seam + cut.end - cut.start;
+    const to = from + end - seam;
+    copy.set(this.kept(from, to) ?? (await this.load(from, to)), seam - start);
     return copy.buffer;
   }
 

@@ -147,7 +147,9 @@ describe('a cover that is not wanted is not read', () => {
     expect(found).toMatchObject({ tags: { album: 'Formats' }, picture: null });
     expect(found!.used.reads).toBeLessThanOrEqual(3);
     expect(found!.used.bytes).toBeLessThan(100_000);
-    expect(pictureSize((await read(bytes))!.picture!)).toEqual({ width: 9, height: 9 });
+    const whole = await read(bytes);
+    expect(pictureSize(whole!.picture!)).toEqual({ width: 9, height: 9 });
+    expect(found).toMatchObject({ tags: whole!.tags, durationMs: whole!.durationMs });
   });
 });
 
@@ -165,7 +167,7 @@ test('a cut or corrupted file gives clean text or none, and never an error', asy
     fc.asyncProperty(fc.constantFrom(...files), fc.nat(9000), changes, async (file, cut, edits) => {
       const bytes = file.slice(0, cut);
       for (const [at, value] of edits) bytes[at] = value;
-      const found = await read(bytes);
+      const found = await read(bytes, { withCover: cut % 2 === 0 });
       const { title, artist, album } = found?.tags ?? {};
       expect(`${title}${artist}${album}`).not.toMatch(/[\p{Cc}\ufeff]/u);
       expect(found?.durationMs ?? 1).toBeGreaterThan(0);

@@ -5,7 +5,7 @@ import type { Song } from '../song';
 import { ascii, bigEndian } from './bytes';
 import { cleanTags, formatOf } from './cleanTags';
 import { readLayout, type Layout } from './layout';
-import { RangedFile, ReadFailure } from './rangedFile';
+import { NO_CUT, RangedFile, ReadFailure } from './rangedFile';
 
 export interface FileTags {
   /** Null when they are damaged or cut off. */
@@ -31,7 +31,7 @@ async function parse(
   layout: Layout,
   { withCover = false, wholeFile = false } = {},
 ) {
-  const blob = file.asBlob(layout.mimeType, withCover ? [] : layout.pictures);
+  const blob = file.asBlob(layout.mimeType, withCover ? NO_CUT : layout.cover);
   return (await loadParser()).parseBlob(blob, { skipCovers: !withCover, duration: wholeFile });
 }
 
