@@ -2,13 +2,7 @@ import type { Clock } from '../../clock';
 import type { Database } from '../../db/database';
 import { NAMES, TARGET_KINDS, type Name } from '../names';
 import { runPaced } from './pacer';
-import {
-  buildSegment,
-  openSegment,
-  type Segment,
-  type SegmentPlace,
-  type StoredSegment,
-} from './segment';
+import { buildSegment, openSegment, type Segment, type SegmentPlace } from './segment';
 import { SEGMENT_SIZE } from './slots';
 
 /** Every segment that should exist, with the id of its stored copy if there is one. */
@@ -20,6 +14,13 @@ const PLACES = `
   SELECT p.kind, p.number, s.id FROM places p
   LEFT JOIN search_segments s ON s.kind = p.kind AND s.number = p.number AND s.lists IS NOT NULL
   WHERE p.number IS NOT NULL ORDER BY p.number`;
+
+type StoredPlace = SegmentPlace & { id: number };
+type StoredColumns = Record<`vocabulary${number}`, string | null> &
+  Record<`lists${number}`, Uint8Array | null>;
+
+const isStored = (place: SegmentPlace & { id: number | null }): place is StoredPlace =>
+  place.id !== null;
 
 /** Rows cross from the database in one task, so their number bounds its length. */
 const ROWS_PER_READ = 1024;
@@ -54,23 +55,38 @@ export class StoredIndex {
   }
 
   private async update(): Promise<Segment[]> {
+    const places = await this.db.all<SegmentPlace & { id: number | null }>(PLACES);
+    await this.load(places.filter(isStored).filter(({ id }) => !this.opened.has(id)));
     const current = new Map<number, Segment>();
-    for (const place of await this.db.all<SegmentPlace & { id: number | null }>(PLACES)) {
-      const stored =
-        place.id !== null && (this.opened.get(place.id) ?? (await this.load(place.id)));
-      if (place.id !== null && stored) current.set(place.id, stored);
+    for (const place of places) {
+      const segment = this.opened.get(place.id ?? NaN);
+      if (segment && isStored(place)) current.set(place.id, segment);
       else current.set(...(await this.build(place)));
     }
     this.opened = current;
     return [...current.values()];
   }
 
-  private async load(id: number): Promise<Segment | null> {
-    const row = await this.db.first<SegmentPlace & StoredSegment>(
-      'SELECT kind, number, vocabulary, lists FROM search_segments WHERE id = ?',
-      [id],
+  /**
+   * All in one row. In the browser a blob is a view of SQLite's memory, which the next row
+   * overwrites and every answer copies whole (expo-sqlite, web/worker.ts, getColumnValue).
+   */
+  private async load(places: readonly StoredPlace[]): Promise<void> {
+    if (places.length === 0) return;
+    const columns = places.flatMap((_, at) =>
+      ['vocabulary', 'lists'].map(
+        (name) => `(SELECT ${name} FROM search_segments WHERE id = ?${at + 1}) AS ${name}${at}`,
+      ),
     );
-    return row && openSegment(row, row);
+    const row = await this.db.first<StoredColumns>(
+      `SELECT ${columns.join(', ')}`,
+      places.map(({ id }) => id),
+    );
+    places.forEach((place, at) => {
+      const [vocabulary, lists] = [row?.[`vocabulary${at}`], row?.[`lists${at}`]];
+      if (lists)
+        this.opened.set(place.id, openSegment(place, { vocabulary: vocabulary ?? '', lists }));
+    });
   }
 
   private async build(place: SegmentPlace): Promise<[id: number, Segment]> {
