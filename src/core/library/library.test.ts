@@ -246,6 +246,12 @@ test('counts, sections and deep pages agree with the whole list, whatever is exc
       const folder = (await library.allFolders())[pick];
       if (folder) await library.setFolderExcluded(folder.id, true);
       await addTracks(db, second);
+      await db.write([], (tx) =>
+        tx.run('INSERT INTO play_counts SELECT id, id % 3 + 1 FROM tracks WHERE id % 2'),
+      );
+      expect(await library.trackIdsOf({ type: 'songs', refId: null }, 'plays')).toEqual(
+        (await all(library.songs('plays'))).map(({ id }) => id),
+      );
 
       const lists: PagedList<unknown>[] = [library.folders(), library.artists()];
       for (const sort of SORT_ORDERS) lists.push(library.songs(sort), library.albums(sort));

@@ -24,6 +24,8 @@ export interface ListQuery {
   sortKey?: string;
   /** The name in `list_sections` of the totals kept for these rows. */
   totals?: string;
+  /** Rows that come before the rest, in an order that no index holds. Only they are sorted. */
+  first?: { where: string; orderBy: string };
 }
 
 interface SectionSize {
@@ -66,37 +68,61 @@ async function readSections(db: Reader, query: ListQuery): Promise<Section[]> {
   });
 }
 
+/** The rows that come first, and the rest. */
+function split(query: ListQuery): [ListQuery] | [ListQuery, ListQuery] {
+  const { table, where, params, orderBy, first } = query;
+  if (!first) return [query];
+  return [
+    { table, params, where: `${where} AND ${first.where}`, orderBy: first.orderBy },
+    { table, params, where: `${where} AND NOT ${first.where}`, orderBy },
+  ];
+}
+
+async function countRows(db: Reader, query: ListQuery): Promise<number> {
+  return (await readSectionSizes(db, query)).reduce((sum, { size }) => sum + size, 0);
+}
+
 export function sqlList<Row, Item>(
   db: Reader,
   query: ListQuery,
   columns: string,
   toItem: (row: Row) => Item,
 ): PagedList<Item> {
-  const { table, orderBy } = query;
+  async function readRows(part: ListQuery, offset: number, limit: number) {
+    const { table, orderBy } = part;
+    const { where, params, skip } = await seek(db, part, offset);
+    // The inner query skips rows in the index alone; only the page's own rows are read whole.
+    return db.all<Row>(
+      `SELECT ${columns} FROM ${table} WHERE id IN (
+         SELECT id FROM ${table} WHERE ${where} ORDER BY ${orderBy} LIMIT ? OFFSET ?
+       ) ORDER BY ${orderBy}`,
+      [...params, limit, skip],
+    );
+  }
+
   return {
-    count: async () => (await readSectionSizes(db, query)).reduce((sum, { size }) => sum + size, 0),
+    count: () => countRows(db, query),
     sections: async () => (query.sortKey ? readSections(db, query) : []),
     async page(offset, limit) {
-      const { where, params, skip } = await seek(db, query, offset);
-      // The inner query skips rows in the index alone; only the page's own rows are read whole.
-      const rows = await db.all<Row>(
-        `SELECT ${columns} FROM ${table} WHERE id IN (
-           SELECT id FROM ${table} WHERE ${where} ORDER BY ${orderBy} LIMIT ? OFFSET ?
-         ) ORDER BY ${orderBy}`,
-        [...params, limit, skip],
-      );
+      const [first, rest] = split(query);
+      if (!rest) return (await readRows(first, offset, limit)).map(toItem);
+      const past = offset - (await countRows(db, first));
+      const rows = past < 0 ? await readRows(first, offset, limit) : [];
+      rows.push(...(await readRows(rest, Math.max(0, past), limit - rows.length)));
       return rows.map(toItem);
     },
   };
 }
 
-/** As one JSON value, which crosses from SQLite many times faster than a row for each id. */
+/** As JSON, which crosses from SQLite many times faster than a row for each id. */
 export async function listIds(db: Reader, query: ListQuery): Promise<number[]> {
-  const row = await db.first<{ ids: string }>(
-    `SELECT json_group_array(id) AS ids FROM (
-       SELECT id FROM ${query.table} WHERE ${query.where} ORDER BY ${query.orderBy}
-     )`,
-    query.params,
-  );
-  return JSON.parse(row?.ids ?? '[]');
+  const parts = split(query).map(async ({ table, where, orderBy, params }): Promise<number[]> => {
+    const row = await db.first<{ ids: string }>(
+      `SELECT json_group_array(id) AS ids
+       FROM (SELECT id FROM ${table} WHERE ${where} ORDER BY ${orderBy})`,
+      params,
+    );
+    return JSON.parse(row?.ids ?? '[]');
+  });
+  return (await Promise.all(parts)).flat();
 }

@@ -5,7 +5,7 @@ import { sqlList, type ListQuery, type PagedList } from './pagedList';
 import type { Track } from './track';
 import { toTrack, TRACK_COLUMNS } from './trackRows';
 
-type Order = Pick<ListQuery, 'orderBy' | 'sortKey'>;
+type Order = Pick<ListQuery, 'orderBy' | 'sortKey' | 'first'>;
 
 const ORDERS: Record<SortOrder, Order> = {
   title: { orderBy: 't.sort_key, t.id', sortKey: 't.sort_key' },
@@ -13,7 +13,11 @@ const ORDERS: Record<SortOrder, Order> = {
   year: { orderBy: 't.year DESC, t.sort_key, t.id' },
   added: { orderBy: 't.added_at DESC, t.id' },
   plays: {
-    orderBy: '(SELECT plays FROM play_counts WHERE track_id = t.id) DESC, t.sort_key, t.id',
+    first: {
+      where: 't.id IN (SELECT track_id FROM play_counts)',
+      orderBy: '(SELECT plays FROM play_counts WHERE track_id = t.id) DESC, t.sort_key, t.id',
+    },
+    orderBy: 't.sort_key, t.id',
   },
 };
 

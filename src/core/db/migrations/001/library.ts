@@ -47,7 +47,6 @@ CREATE TABLE artists (
   name TEXT NOT NULL,
   sort_key TEXT NOT NULL,
   artwork TEXT,
-  plays INTEGER NOT NULL DEFAULT 0,
   track_count INTEGER NOT NULL DEFAULT 0
 );
 CREATE INDEX artists_by_name ON artists (sort_key) WHERE track_count > 0;
@@ -62,7 +61,6 @@ CREATE TABLE albums (
   artist_sort_key TEXT NOT NULL,
   year INTEGER,
   artwork TEXT,
-  plays INTEGER NOT NULL DEFAULT 0,
   track_count INTEGER NOT NULL DEFAULT 0
 );
 CREATE INDEX albums_by_title ON albums (sort_key) WHERE track_count > 0;
@@ -113,7 +111,6 @@ CREATE TABLE tracks (
   added_at INTEGER NOT NULL,
   sort_key TEXT NOT NULL DEFAULT '',
   artist_sort_key TEXT NOT NULL DEFAULT '',
-  plays INTEGER NOT NULL DEFAULT 0,
 
   -- The rest is known only for a song that a scan has read.
   present INTEGER NOT NULL DEFAULT 0,
@@ -132,7 +129,6 @@ CREATE INDEX songs_by_title ON tracks (sort_key) WHERE visible AND source = 'loc
 CREATE INDEX songs_by_artist ON tracks (artist_sort_key, sort_key) WHERE visible AND source = 'local';
 CREATE INDEX songs_by_year ON tracks (year DESC, sort_key) WHERE visible AND source = 'local';
 CREATE INDEX songs_by_added ON tracks (added_at DESC) WHERE visible AND source = 'local';
-CREATE INDEX songs_by_plays ON tracks (plays DESC, sort_key) WHERE visible AND source = 'local';
 CREATE INDEX tracks_of_album ON tracks (album_id);
 CREATE INDEX tracks_of_folder ON tracks (folder_id, file_sort_key);
 CREATE INDEX tracks_of_album_group ON tracks (album_group);
@@ -210,26 +206,5 @@ ${totals('artists', ['track_count'], hasTracks, (row, step) =>
 )}
 ${totals('folders', ['track_count', 'sort_key'], hasTracks, (row, step) =>
   tallySection('folders', `${row}.sort_key`, step),
-)}
-`;
-
-const addPlays = (table: string, which: string, plays: string) => `
-  UPDATE ${table} SET plays = plays + ${plays} WHERE id ${which};`;
-
-/** Copies play_counts into the rows that are sorted by it. It must follow that table's script. */
-export const playTotals = `
-${totals(
-  'play_counts',
-  ['track_id', 'plays'],
-  () => 'true',
-  (row, step) => addPlays('tracks', `= ${row}.track_id`, `${step} * ${row}.plays`),
-)}
-${totals(
-  'tracks',
-  ['source', 'album_id', 'artist_id', 'plays'],
-  (row) => `${row}.plays > 0`,
-  (row, step) =>
-    addPlays('albums', `= ${row}.album_id`, `${step} * ${row}.plays`) +
-    addPlays('artists', `= ${row}.artist_id`, `${step} * ${row}.plays`),
 )}
 `;
