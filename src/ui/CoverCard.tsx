@@ -18,6 +18,8 @@ export function useCardExtraHeight(): number {
 interface Props {
   title: string;
   subtitle: string;
+  /** A third, smaller line. Only for shelves, whose cards are not placed by height. */
+  note?: string;
   artwork: string | null;
   /** Colours the tile when there is no artwork; by default the title does. */
   coverName?: string;
@@ -49,6 +51,11 @@ export function CoverCard(props: Props) {
           <Text variant="detail" tone="secondary" centered={round} numberOfLines={1}>
             {subtitle}
           </Text>
+          {props.note ? (
+            <Text variant="caption" tone="secondary" numberOfLines={1}>
+              {props.note}
+            </Text>
+          ) : null}
         </View>
         {props.badge}
       </View>

@@ -9,13 +9,15 @@ interface Props {
   note?: string;
   /** At the end of the title's line. */
   trailing?: ReactNode;
+  /** It starts the page, so it needs less room above. */
+  first?: boolean;
   children?: ReactNode;
 }
 
 /** A titled group of rows, in Settings, Search or on Home. */
-export function Section({ title, note, trailing, children }: Props) {
+export function Section({ title, note, trailing, first, children }: Props) {
   return (
-    <View style={styles.section}>
+    <View style={first ? styles.first : styles.section}>
       <View style={styles.titleLine}>
         <Text variant="heading" heading={2} style={styles.title}>
           {title}
@@ -34,6 +36,7 @@ export function Section({ title, note, trailing, children }: Props) {
 
 const styles = StyleSheet.create({
   section: { marginTop: space.xl },
+  first: { marginTop: space.sm },
   titleLine: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,9 +1,10 @@
 import dayjs from 'dayjs';
+import calendar from 'dayjs/plugin/calendar';
 import duration from 'dayjs/plugin/duration';
-import relativeTime from 'dayjs/plugin/relativeTime';
+import { strings } from './strings';
 
 dayjs.extend(duration);
-dayjs.extend(relativeTime);
+dayjs.extend(calendar);
 
 /** "3:07", or "1:02:07" from an hour on. */
 export function formatTime(ms: number): string {
@@ -12,7 +13,7 @@ export function formatTime(ms: number): string {
   return hours > 0 ? `${hours}:${time.format('mm:ss')}` : time.format('m:ss');
 }
 
-/** "5 minutes ago". */
-export function formatAgo(moment: number | string): string {
-  return dayjs(moment).fromNow();
+/** "Today", "Yesterday", "Monday", then "6 Jan 2027". */
+export function formatDay(moment: number): string {
+  return dayjs(moment).calendar(null, strings.common.days);
 }

@@ -1,4 +1,3 @@
-import { beforeEach, expect, test } from '@jest/globals';
 import { showToast, toastStore } from './toasts';
 
 const undo = { label: 'Undo', onPress() {} };

@@ -1,4 +1,3 @@
-import { describe, expect, test } from '@jest/globals';
 import { palettes, tiles, type Palette } from './tokens';
 
 /** WCAG 2's relative luminance and contrast ratio. */

@@ -26,6 +26,7 @@ export const home = {
   startHint: 'Press the microphone and say “play” and a name, or leave it to chance.',
   recentlyPlayed: 'Recently Played',
   nothingPlayed: 'Songs appear here once you have listened to them.',
+  searchStreaming: 'Search Spotify',
   connectStreaming: 'Connect streaming',
 };
 
@@ -100,9 +101,10 @@ export const search = {
   clear: 'Clear search',
   onThisDevice: 'On this device',
   genres: 'Genres',
+  moreGenres: 'More genres',
   prompt: 'Find anything in your music',
   promptHint: 'Type a name, or press the microphone and say “find” and a name.',
   nothingFor: (text: string) => `Nothing matches “${text}”. Try fewer words.`,
   failed: 'The search could not be run',
-  showAll: (count: number) => `Show all ${counted(count, 'song')}`,
+  showAll: (count: number) => `Show all ${counted(count, 'result')}`,
 };

@@ -19,6 +19,8 @@ export const common = {
   shuffle: 'Shuffle',
   nowPlaying: 'Now playing',
   unplayable: 'Can’t play here',
+  /** dayjs formats. */
+  days: { sameDay: '[Today]', lastDay: '[Yesterday]', lastWeek: 'dddd', sameElse: 'D MMM YYYY' },
   moreFor: (name: string) => `More for ${name}`,
   songs: (count: number) => counted(count, 'song'),
   albums: (count: number) => counted(count, 'album'),

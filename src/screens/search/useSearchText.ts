@@ -1,0 +1,23 @@
+import { useEffect, useState } from 'react';
+
+const DEBOUNCE_MS = 300;
+
+/** What is in the field, and what is being searched for. Neither leaves memory. */
+export function useSearchText() {
+  const [{ text, spoken }, setField] = useState({ text: '', spoken: false });
+  const [settled, setSettled] = useState({ query: '', spoken: false });
+
+  useEffect(() => {
+    const query = text.trim();
+    // Only typing has further letters to wait for.
+    const timer = setTimeout(() => setSettled({ query, spoken }), spoken || !query ? 0 : DEBOUNCE_MS);
+    return () => clearTimeout(timer);
+  }, [text, spoken]);
+
+  return {
+    text,
+    ...settled,
+    type: (typed: string) => setField({ text: typed, spoken: false }),
+    say: (said: string) => setField({ text: said, spoken: true }),
+  };
+}
