@@ -7,6 +7,13 @@ export interface OutputItem {
   track: Track;
 }
 
+export interface OutputStart {
+  positionMs: number;
+  play: boolean;
+  /** The listener picked this very item; the queue did not just move on to it. */
+  chosen?: boolean;
+}
+
 export interface OutputFailure {
   /** `track`: only this one failed. `output`: every track of this output would fail the same way. */
   scope: 'track' | 'output';
@@ -18,7 +25,10 @@ export interface OutputFailure {
 export type OutputEvent =
   /** About once a second while sounding, and after a seek. */
   | { type: 'progressed'; entryId: number; positionMs: number; durationMs: number | null }
-  /** Sound began or stopped, whoever caused it: us, the lock screen, a call, unplugging. */
+  /**
+   * Sound began or stopped, whoever caused it: us, the lock screen, a call, unplugging.
+   * Each `load` starts from silence, so it reports `true` anew even if the last item was sounding.
+   */
   | { type: 'playingChanged'; playing: boolean }
   /** The output went on by itself to an item given as upcoming. */
   | { type: 'advanced'; entryId: number }
@@ -26,6 +36,8 @@ export type OutputEvent =
   | { type: 'ended'; entryId: number }
   /** Next or previous was pressed outside the app. */
   | { type: 'skipRequested'; direction: 'next' | 'previous' }
+  /** Play was pressed outside the app while this output was standing by. */
+  | { type: 'toggleRequested' }
   | { type: 'failed'; entryId: number; failure: OutputFailure }
   /** The listener took over elsewhere. The item must be loaded again before it can play. */
   | { type: 'released' };
@@ -33,7 +45,7 @@ export type OutputEvent =
 /** Where sound comes from. The queue drives local files and Spotify through this alone. */
 export interface AudioOutput {
   /** Replaces what is loaded. Failures arrive as events; a later call overtakes an earlier one. */
-  load(item: OutputItem, start: { positionMs: number; play: boolean }): Promise<void>;
+  load(item: OutputItem, start: OutputStart): Promise<void>;
   /** What follows the loaded item, for an output that can go on without a gap. */
   setUpcoming?(items: readonly OutputItem[]): void;
   play(): Promise<void>;
@@ -41,6 +53,8 @@ export interface AudioOutput {
   seek(positionMs: number): Promise<void>;
   /** Unloads. Resolves once silent, so that two outputs never sound at once. */
   stop(): Promise<void>;
+  /** Another output plays `track`: show it on the lock screen and pass the buttons on. */
+  standBy?(track: Track): void;
   /** From 0 to 1. An output without it is paused instead of ducked. */
   setGain?(gain: number): void;
   setSpeed?(speed: number): void;
