@@ -58,7 +58,7 @@ const phone = (platform) => ({
     '<rootDir>/tests/phone/setup.ts',
   ],
   setupFilesAfterEnv: ['<rootDir>/tests/phone/eachTest.ts'],
-  transform: { '\\.[jt]sx?$': babel(platform) },
+  transform: { '\\.m?[jt]sx?$': babel(platform) },
   transformIgnorePatterns: transformOnly([...esmPackages, ...nativePackages]),
   moduleNameMapper: {
     ...fileType,

@@ -13,7 +13,10 @@ import { Shell } from './screens/shell/Shell';
 import { StartupProblemScreen } from './screens/startup/StartupProblemScreen';
 import { createQueryClient } from './screens/useLiveQuery';
 import { loadFonts } from './ui/fonts';
+import { strings } from './ui/strings';
 import { ThemeProvider } from './ui/ThemeProvider';
+
+const WORDS = { spokenReply: strings.spokenReply, notification: strings.shortcut.notification };
 
 type Launch =
   | { state: 'opening' }
@@ -49,7 +52,7 @@ export function launchApp() {
   const fail = (error: unknown) => launch.setState({ state: 'failed', error }, true);
 
   async function start() {
-    const [app] = await Promise.all([openPorts().then(createApp), loadFonts()]);
+    const [app] = await Promise.all([openPorts().then((ports) => createApp(ports, WORDS)), loadFonts()]);
     launch.setState({ state: 'open', app, queries: createQueryClient(app.db) }, true);
     app.db.onDamage(fail);
     keepAvailableOffline();

@@ -57,6 +57,23 @@ export class BrowserApp {
   async startWith(directory = SAMPLE_MUSIC) {
     await this.addFiles(directory);
     await this.open();
+    await this.button('Choose a music folder').click();
+    await this.page.getByText('Say what you want to hear').waitFor();
+    await this.button('Not now').click();
+    await this.button(/^Shuffle/).waitFor();
+    await expect(this.page.getByRole('progressbar')).toHaveCount(0, { timeout: 60_000 });
+  }
+
+  button(name: string | RegExp) {
+    return this.page.getByRole('button', { name, exact: true });
+  }
+
+  /** Taps the song in Songs and waits for its sound. */
+  async playSong(title: string) {
+    await this.page.getByRole('tab', { name: 'Library' }).click();
+    await this.page.getByRole('tab', { name: 'Songs' }).click();
+    await this.button(new RegExp(`^${title},`)).click();
+    await this.expectSounding(title);
   }
 
   /** Quits the browser and opens the app again on the same profile. */
@@ -75,7 +92,7 @@ export class BrowserApp {
     await expect
       .poll(() => this.sounding(), { intervals: [50] })
       .toEqual([expect.objectContaining({ file: expect.stringContaining(name) })]);
-    const [{ seconds }] = await this.sounding();
+    const seconds = (await this.sounding())[0]?.seconds;
     await expect
       .poll(async () => (await this.sounding())[0]?.seconds ?? seconds, { intervals: [50] })
       .not.toBe(seconds);

@@ -1,108 +1,48 @@
-import { expect, type Page } from '@playwright/test';
-
-interface FakeSpeech {
-  /** The recogniser that the page has started and that has not ended. */
-  active: {
-    lang: string;
-    hear(transcripts: string[], isFinal: boolean): void;
-    fail(error: string): void;
-  } | null;
-  /** What the page has said aloud. */
-  spoken: string[];
-}
+import type { Page } from '@playwright/test';
 
 declare global {
   interface Window {
-    fakeSpeech: FakeSpeech;
+    /** The recognition that is listening now. */
+    activeRecognition: (EventTarget & { finish(event: Event): void }) | null;
   }
 }
 
-/**
- * Runs in every page before the app, so that no test can reach a real speech service. The app's
- * real adapters run above these two objects.
- */
+/** Runs in every page before the app, so that no test can reach a real speech service. */
 export function installSpeechRecognition() {
-  const speech: FakeSpeech = { active: null, spoken: [] };
-
   class Recognition extends EventTarget {
-    lang = '';
-
     start() {
-      if (speech.active) throw new DOMException('Already started', 'InvalidStateError');
-      speech.active = this;
-      this.send('start');
+      window.activeRecognition = this;
+      this.dispatchEvent(new Event('start'));
     }
-
     abort() {
-      if (speech.active === this) this.fail('aborted');
+      setTimeout(() => this.finish(Object.assign(new Event('error'), { error: 'aborted' })));
     }
-
-    hear(transcripts: string[], isFinal: boolean) {
-      const alternatives = transcripts.map((transcript) => ({ transcript, confidence: 0.9 }));
-      this.send('result', { resultIndex: 0, results: [Object.assign(alternatives, { isFinal })] });
-      if (isFinal) this.end();
-    }
-
-    fail(error: string) {
-      this.send('error', { error, message: '' });
-      this.end();
-    }
-
-    private end() {
-      speech.active = null;
-      this.send('end');
-    }
-
-    private send(type: string, fields = {}) {
-      queueMicrotask(() => this.dispatchEvent(Object.assign(new Event(type), fields)));
+    finish(event: Event) {
+      if (window.activeRecognition !== this) return;
+      window.activeRecognition = null;
+      this.dispatchEvent(event);
+      this.dispatchEvent(new Event('end'));
     }
   }
-
-  Object.assign(window, {
-    fakeSpeech: speech,
-    SpeechRecognition: Recognition,
-    webkitSpeechRecognition: Recognition,
-  });
-  speechSynthesis.speak = (utterance) => {
-    speech.spoken.push(utterance.text);
-    setTimeout(() => utterance.dispatchEvent(new Event('end')), 50);
-  };
+  Object.assign(window, { SpeechRecognition: Recognition, webkitSpeechRecognition: Recognition });
 }
 
-/** Makes this a browser with no recogniser, such as Firefox. Call it before the app opens. */
-export const removeSpeechRecognition = (page: Page) =>
-  page.addInitScript(() => {
-    Object.assign(window, { SpeechRecognition: undefined, webkitSpeechRecognition: undefined });
-  });
+export const untilListening = (page: Page) => page.waitForFunction(() => window.activeRecognition);
 
-export const isListening = (page: Page) => page.evaluate(() => window.fakeSpeech.active !== null);
-
-export const expectListening = (page: Page) =>
-  expect.poll(() => isListening(page), { intervals: [50] }).toBe(true);
-
-/** Gives a final result, best alternative first, once the app listens. */
+/** Answers the open microphone with the recogniser's alternatives, best first. */
 export async function hear(page: Page, ...transcripts: string[]) {
-  await expectListening(page);
-  await page.evaluate((heard) => window.fakeSpeech.active!.hear(heard, true), transcripts);
+  await untilListening(page);
+  await page.evaluate((heard) => {
+    const alternatives = heard.map((transcript) => ({ transcript, confidence: 0.9 }));
+    const results = [Object.assign(alternatives, { isFinal: true })];
+    window.activeRecognition!.finish(Object.assign(new Event('result'), { results, resultIndex: 0 }));
+  }, transcripts);
 }
 
-export async function hearInterim(page: Page, transcript: string) {
-  await expectListening(page);
-  await page.evaluate((heard) => window.fakeSpeech.active!.hear([heard], false), transcript);
-}
-
-export async function failListening(page: Page, error: string) {
-  await expectListening(page);
-  await page.evaluate((code) => window.fakeSpeech.active!.fail(code), error);
-}
-
-export const spoken = (page: Page) => page.evaluate(() => window.fakeSpeech.spoken);
-
-export const voiceOverlay = (page: Page) => page.getByRole('dialog', { name: 'Voice' });
-
-/** Presses the microphone, closing the last reply if it still shows, and speaks. */
-export async function say(page: Page, ...transcripts: string[]) {
-  if (await voiceOverlay(page).isVisible()) await page.keyboard.press('Escape');
-  await page.getByRole('button', { name: 'Voice', exact: true }).click();
-  await hear(page, ...transcripts);
+export async function failToHear(page: Page, code: string) {
+  await untilListening(page);
+  await page.evaluate(
+    (error) => window.activeRecognition!.finish(Object.assign(new Event('error'), { error })),
+    code,
+  );
 }

@@ -16,11 +16,13 @@ interface Props {
   actions?: ReactNode;
   /** Scrolls the children in a column of readable width. Leave it off around a list. */
   scroll?: boolean;
+  /** Puts that column in the middle of a wide window. */
+  centered?: boolean;
   children: ReactNode;
 }
 
 /** A page: ground, safe areas and title bar. Children bring their own side margins. */
-export function Screen({ title, onBack, actions, scroll, children }: Props) {
+export function Screen({ title, onBack, actions, scroll, centered, children }: Props) {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const gutter = useIsWide() ? space.margin : 0;
@@ -56,7 +58,7 @@ export function Screen({ title, onBack, actions, scroll, children }: Props) {
         <ScrollView
           automaticallyAdjustKeyboardInsets
           keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[styles.column, { paddingBottom: space.listEnd + insets.bottom }]}
+          contentContainerStyle={[styles.column, centered && styles.centered, { paddingBottom: space.listEnd + insets.bottom }]}
         >
           {children}
         </ScrollView>
@@ -76,5 +78,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.sm,
   },
   firstInBar: { paddingLeft: space.md },
+  centered: { alignSelf: 'center' },
   column: { flexGrow: 1, width: '100%', maxWidth: size.column },
 });

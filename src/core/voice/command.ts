@@ -1,3 +1,5 @@
+import type { TargetKind } from '../search/match';
+
 /** How the listener wants something played. */
 export interface PlayManner {
   shuffle?: boolean;

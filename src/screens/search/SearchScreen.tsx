@@ -59,7 +59,6 @@ export function SearchScreen() {
         />
       </View>
       <ScrollView
-        // Another search starts again from the top.
         automaticallyAdjustKeyboardInsets
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"

@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { useApp } from '../appContext';
 
 const DEBOUNCE_MS = 300;
 
@@ -6,6 +7,19 @@ const DEBOUNCE_MS = 300;
 export function useSearchText() {
   const [{ text, spoken }, setField] = useState({ text: '', spoken: false });
   const [settled, setSettled] = useState({ query: '', spoken: false });
+
+  const { pendingSearch } = useApp().voice;
+
+  useEffect(() => {
+    const take = ({ text: said }: { text: string | null }) => {
+      if (said === null) return;
+      setField({ text: said, spoken: true });
+      // Later, so that the other subscribers still see it.
+      queueMicrotask(() => pendingSearch.setState({ text: null }));
+    };
+    take(pendingSearch.getState());
+    return pendingSearch.subscribe(take);
+  }, [pendingSearch]);
 
   useEffect(() => {
     const query = text.trim();
@@ -18,6 +32,5 @@ export function useSearchText() {
     text,
     ...settled,
     type: (typed: string) => setField({ text: typed, spoken: false }),
-    say: (said: string) => setField({ text: said, spoken: true }),
   };
 }

@@ -5,6 +5,7 @@ import { strings } from '../../ui/strings';
 import { Text } from '../../ui/Text';
 import { useColors, useIsWide } from '../../ui/theme';
 import { size, space } from '../../ui/tokens';
+import { VoiceButton } from '../voice/VoiceButton';
 import { MICROPHONE, MicrophoneSpot } from './MicrophoneSpot';
 import { TabBar } from './TabBar';
 
@@ -46,7 +47,7 @@ export function Frame({ tab, children }: { tab: string; children: ReactNode }) {
           </View>
         </View>
       </View>
-      <MicrophoneSpot>{null}</MicrophoneSpot>
+      <MicrophoneSpot><VoiceButton size={MICROPHONE.button} /></MicrophoneSpot>
     </View>
   );
 }

@@ -6,7 +6,13 @@ import { Platform } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { HomeScreen } from '../home/HomeScreen';
 import { LibraryScreen } from '../library/LibraryScreen';
+import { AlbumScreen } from '../library/pages/AlbumScreen';
+import { ArtistScreen } from '../library/pages/ArtistScreen';
+import { FolderScreen } from '../library/pages/FolderScreen';
+import { GenreScreen } from '../library/pages/GenreScreen';
 import { SearchScreen } from '../search/SearchScreen';
+import { ExcludedFoldersScreen } from '../settings/ExcludedFoldersScreen';
+import { SettingsScreen } from '../settings/SettingsScreen';
 import { Frame } from './Frame';
 import { Page } from './Page';
 import type { BrowseRoutes, RootRoutes, TabRoutes } from './routes';
@@ -47,6 +53,13 @@ function BrowsePages() {
       screenOptions={{ headerShown: false, animation: still ? 'none' : 'default' }}
     >
       <Browse.Screen name="Tabs" component={TabPages} />
+<Browse.Screen name="Album" component={AlbumScreen} />
+<Browse.Screen name="Artist" component={ArtistScreen} />
+<Browse.Screen name="Folder" component={FolderScreen} />
+<Browse.Screen name="Genre" component={GenreScreen} />
+<Browse.Screen name="Settings" component={SettingsScreen} />
+<Browse.Screen name="ExcludedFolders" component={ExcludedFoldersScreen} />
+
     </Browse.Navigator>
   );
 }

@@ -1,11 +1,19 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+import { CoverUrls } from '../../ui/coverUrls';
 import { strings } from '../../ui/strings';
 import { useColors, useIsWide } from '../../ui/theme';
 import { ToastHost } from '../../ui/ToastHost';
 import { space } from '../../ui/tokens';
+import { useApp } from '../appContext';
+import { SongMenuHost } from '../library/SongMenuHost';
+import { OnboardingScreen } from '../onboarding/OnboardingScreen';
+import { DeviceSheet } from '../spotify/DeviceSheet';
+import { VoiceOverlay } from '../voice/VoiceOverlay';
 import { DOCK_HEIGHT } from './Frame';
+import { GlobalCommands } from './GlobalCommands';
 import { linking } from './linking';
 import { MICROPHONE } from './MicrophoneSpot';
 import { Navigator } from './Navigator';
@@ -22,16 +30,18 @@ export function Shell() {
   const { background } = useColors();
   const insets = useSafeAreaInsets();
   const dockHeight = useIsWide() ? MICROPHONE.height : DOCK_HEIGHT;
+  const { covers, settings } = useApp();
+  const onboarded = useStore(settings.store, (values) => values.onboarded);
   useNoticeToasts();
   return (
     <View role="main" style={[styles.shell, { backgroundColor: background }]}>
-      <NavigationContainer
+<CoverUrls value={covers}><NavigationContainer
         linking={linking}
         documentTitle={{ formatter: windowTitle }}
         theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }}
       >
-        <Navigator />
-      </NavigationContainer>
+<SongMenuHost>{onboarded ? <Navigator /> : <OnboardingScreen />}</SongMenuHost><VoiceOverlay /><DeviceSheet /><GlobalCommands />
+      </NavigationContainer></CoverUrls>
       <ToastHost bottom={insets.bottom + dockHeight + space.sm} />
     </View>
   );

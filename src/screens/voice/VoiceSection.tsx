@@ -8,6 +8,7 @@ import { Section } from '../../ui/Section';
 import { Sheet } from '../../ui/Sheet';
 import { strings } from '../../ui/strings';
 import { useApp } from '../appContext';
+import { ShortcutRows } from '../settings/ShortcutRows';
 
 const CHOICES = [
   { tag: null, name: strings.voice.systemLanguage },
@@ -22,6 +23,7 @@ export function VoiceSection() {
 
   return (
     <Section title={strings.voice.name}>
+      <ShortcutRows />
       <SwitchRow
         title={strings.voice.spokenReplies}
         description={strings.voice.spokenRepliesNote}

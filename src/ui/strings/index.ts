@@ -2,9 +2,11 @@ import * as browse from './browse';
 import * as collections from './collections';
 import { common } from './common';
 import * as handsFree from './handsFree';
+import * as handsFree from './handsFree';
 import * as library from './library';
 import * as playback from './playback';
 import * as player from './player';
+import * as setup from './setup';
 import * as spotify from './spotify';
 import * as voice from './voice';
 
@@ -14,9 +16,11 @@ export const strings = {
   ...browse,
   ...collections,
   ...handsFree,
+  ...handsFree,
   ...library,
   ...playback,
   ...player,
+  ...setup,
   ...spotify,
   ...voice,
 };
