@@ -2,6 +2,7 @@ import type { ExpoConfig } from 'expo/config';
 import { version } from './package.json';
 
 const APP_ID = 'app.voicemusic.player';
+const NIGHT = '#12100D';
 const MICROPHONE_REASON = 'The microphone hears your voice commands. Nothing is recorded.';
 
 // The speech library logs transcripts and name hints at debug level.
@@ -17,6 +18,7 @@ const config: ExpoConfig = {
   slug: 'voice-music-player',
   version,
   scheme: 'voicemusic',
+  icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
   experiments: { reactCompiler: true },
   ios: {
@@ -27,6 +29,11 @@ const config: ExpoConfig = {
   },
   android: {
     package: APP_ID,
+    adaptiveIcon: {
+      foregroundImage: './assets/mark.png',
+      monochromeImage: './assets/mark.png',
+      backgroundColor: NIGHT,
+    },
     allowBackup: false,
     blockedPermissions: [
       'READ_MEDIA_IMAGES',
@@ -38,8 +45,9 @@ const config: ExpoConfig = {
       'USE_FINGERPRINT',
     ].map((name) => `android.permission.${name}`),
   },
-  web: { output: 'single' },
+  web: { output: 'single', favicon: './assets/icon.png' },
   plugins: [
+    ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 200, backgroundColor: NIGHT }],
     ['expo-audio', { microphonePermission: MICROPHONE_REASON, enableBackgroundPlayback: true }],
     [
       'expo-speech-recognition',

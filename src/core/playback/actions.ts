@@ -35,9 +35,15 @@ export class Actions {
     return true;
   }
 
-  async playTracks(trackIds: readonly TrackId[], index: number, context: PlaybackContext) {
+  async playTracks(
+    trackIds: readonly TrackId[],
+    index: number,
+    context: PlaybackContext,
+    { shuffle }: Pick<PlayOptions, 'shuffle'> = {},
+  ) {
     const trackId = trackIds[index];
-    if (trackId !== undefined) await this.start(context, { trackId, index }, async () => trackIds);
+    if (trackId !== undefined)
+      await this.start(context, { trackId, index }, async () => trackIds, shuffle);
   }
 
   /** The song, then the rest of its album, then its artist. */
@@ -49,9 +55,16 @@ export class Actions {
     context: PlaybackContext,
     first: Collection['first'],
     readTrackIds: Collection['readTrackIds'],
+    shuffle = this.deps.player.store.getState().shuffle,
   ): Promise<void> {
-    const { player } = this.deps;
-    return player.start({ context, first, readTrackIds, shuffle: player.store.getState().shuffle });
+    return this.deps.player.start({ context, first, readTrackIds, shuffle });
+  }
+
+  /** The songs of a collection that has a list, in display order. */
+  trackIdsIn(context: PlaybackContext, playableOnly = true): Promise<TrackId[]> {
+    return context.type === 'favorites' || context.type === 'playlist'
+      ? this.listenersList(context)
+      : this.deps.library.trackIdsOf(context, this.sortOf(context), { playableOnly });
   }
 
   /** A list of the library can hold 50,000 songs, so it is not read just to find where to begin. */
@@ -71,19 +84,10 @@ export class Actions {
   }
 
   private trackIdsOf(context: PlaybackContext, first: TrackId, shuffle: boolean) {
-    switch (context.type) {
-      case 'favorites':
-      case 'playlist':
-        return this.listenersList(context);
-      // Their lists are not kept, so a history entry that came from one gets related music.
-      case 'search':
-      case 'voice':
-        return this.withRelated(first);
-      default:
-        return this.deps.library.trackIdsOf(context, this.sortOf(context), {
-          playableOnly: shuffle,
-        });
-    }
+    // Their lists are not kept, so a history entry that came from one gets related music.
+    return context.type === 'search' || context.type === 'voice'
+      ? this.withRelated(first)
+      : this.trackIdsIn(context, shuffle);
   }
 
   private listenersList(context: PlaybackContext): Promise<TrackId[]> {

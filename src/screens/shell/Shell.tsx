@@ -2,7 +2,7 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
-import { CoverUrls } from '../../ui/coverUrls';
+import { CoversContext } from '../../ui/coverUrls';
 import { strings } from '../../ui/strings';
 import { useColors, useIsWide } from '../../ui/theme';
 import { ToastHost } from '../../ui/ToastHost';
@@ -35,13 +35,18 @@ export function Shell() {
   useNoticeToasts();
   return (
     <View role="main" style={[styles.shell, { backgroundColor: background }]}>
-<CoverUrls value={covers}><NavigationContainer
-        linking={linking}
-        documentTitle={{ formatter: windowTitle }}
-        theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }}
-      >
-<SongMenuHost>{onboarded ? <Navigator /> : <OnboardingScreen />}</SongMenuHost><VoiceOverlay /><DeviceSheet /><GlobalCommands />
-      </NavigationContainer></CoverUrls>
+      <CoversContext value={covers}>
+        <NavigationContainer
+          linking={linking}
+          documentTitle={{ formatter: windowTitle }}
+          theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }}
+        >
+          <SongMenuHost>{onboarded ? <Navigator /> : <OnboardingScreen />}</SongMenuHost>
+          <VoiceOverlay />
+          <DeviceSheet />
+          <GlobalCommands />
+        </NavigationContainer>
+      </CoversContext>
       <ToastHost bottom={insets.bottom + dockHeight + space.sm} />
     </View>
   );

@@ -2,7 +2,6 @@ import * as browse from './browse';
 import * as collections from './collections';
 import { common } from './common';
 import * as handsFree from './handsFree';
-import * as handsFree from './handsFree';
 import * as library from './library';
 import * as playback from './playback';
 import * as player from './player';
@@ -15,7 +14,6 @@ export const strings = {
   common,
   ...browse,
   ...collections,
-  ...handsFree,
   ...handsFree,
   ...library,
   ...playback,
