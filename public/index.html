@@ -33,6 +33,14 @@
         scrollbar-width: thin;
         -webkit-tap-highlight-color: transparent;
       }
+      /* The gesture library would otherwise claim every touch in a list that can be reordered. */
+      [data-touch='scroll'] * {
+        touch-action: pan-y !important;
+      }
+      [data-touch][data-touch='drag'],
+      [data-touch][data-touch='drag'] * {
+        touch-action: none !important;
+      }
       :focus-visible {
         outline: 2px solid light-dark(#a04700, #ffb840);
         outline-offset: -2px;

@@ -2,18 +2,16 @@ import { statSync } from 'node:fs';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 import { openDatabase } from '../src/core/db/openDatabase';
-import type { CoverStore } from '../src/core/library/coverStore';
 import { MIN_SONG_MS } from '../src/core/library/limits';
 import { Scan } from '../src/core/library/scan/scan';
 import { ScanStopped } from '../src/core/library/scan/survey';
 import { libraryNotices, problemText } from '../src/ui/strings/library';
+import { discardCovers } from './node/discardCovers';
 import { nodeClock } from './node/nodeClock';
 import { nodeFolderSource } from './node/nodeFolderSource';
 import { openNodeSqlite } from './node/nodeSqlite';
 
 const USAGE = 'Usage: npm run -s scan -- DIR [--min-seconds N]';
-
-const discardCovers: CoverStore = { save: async () => undefined, urlOf: async () => null };
 
 function readArguments() {
   const { values, positionals } = parseArgs({

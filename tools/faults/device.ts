@@ -8,6 +8,7 @@ import { Library } from '../../src/core/library/library';
 import { Scanner } from '../../src/core/library/scan/scanner';
 import { Notices } from '../../src/core/notices';
 import { Settings } from '../../src/core/settings';
+import { discardCovers } from '../node/discardCovers';
 import { nodeClock } from '../node/nodeClock';
 import { openNodeSqlite } from '../node/nodeSqlite';
 import { ModelSource } from './modelSource';
@@ -37,7 +38,7 @@ export async function openDevice(file: string, pragmas: string) {
     clock: nodeClock,
     notices: new Notices(),
     settings: new Settings(db),
-    covers: NO_COVERS,
+    covers: discardCovers,
     files: {
       pick: async () => null,
       offer: async (...file: string[]) => void (saved = file[2] ?? ''),

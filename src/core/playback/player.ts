@@ -141,6 +141,10 @@ export class Player {
     return this.seek(this.progress.getState().positionMs + deltaMs);
   }
 
+  wholeQueue(): Promise<Queue> {
+    return this.live.whole();
+  }
+
   async jumpTo(entryId: number): Promise<void> {
     const index = indexOfEntry((await this.live.whole()).entries, entryId);
     if (index >= 0) await this.sequencer.goTo(index, { play: true, chosen: true });

@@ -5,6 +5,7 @@ import { strings } from '../../ui/strings';
 import { Text } from '../../ui/Text';
 import { useColors, useIsWide } from '../../ui/theme';
 import { size, space } from '../../ui/tokens';
+import { MiniPlayer } from '../player/MiniPlayer';
 import { VoiceButton } from '../voice/VoiceButton';
 import { MICROPHONE, MicrophoneSpot } from './MicrophoneSpot';
 import { TabBar } from './TabBar';
@@ -41,13 +42,25 @@ export function Frame({ tab, children }: { tab: string; children: ReactNode }) {
       <View style={styles.fill}>
         <View style={styles.fill}>{children}</View>
         <View style={[sides, { paddingBottom: insets.bottom }]}>
-          {!wide && <View style={styles.miniPlayer}>{/*MINI*/}</View>}
+          {!wide && (
+            <View style={styles.miniPlayer}>
+              <MiniPlayer />
+            </View>
+          )}
           <View style={styles.dock}>
-            {wide ? <View style={styles.wideMiniPlayer}>{/*MINI*/}</View> : <TabBar current={tab} />}
+            {wide ? (
+              <View style={styles.wideMiniPlayer}>
+                <MiniPlayer />
+              </View>
+            ) : (
+              <TabBar current={tab} />
+            )}
           </View>
         </View>
       </View>
-      <MicrophoneSpot><VoiceButton size={MICROPHONE.button} /></MicrophoneSpot>
+      <MicrophoneSpot>
+        <VoiceButton size={MICROPHONE.button} />
+      </MicrophoneSpot>
     </View>
   );
 }

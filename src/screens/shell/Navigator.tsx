@@ -10,6 +10,9 @@ import { AlbumScreen } from '../library/pages/AlbumScreen';
 import { ArtistScreen } from '../library/pages/ArtistScreen';
 import { FolderScreen } from '../library/pages/FolderScreen';
 import { GenreScreen } from '../library/pages/GenreScreen';
+import { HandsBusyScreen } from '../player/HandsBusyScreen';
+import { PlayerScreen } from '../player/PlayerScreen';
+import { PlaylistScreen } from '../playlists/PlaylistScreen';
 import { SearchScreen } from '../search/SearchScreen';
 import { ExcludedFoldersScreen } from '../settings/ExcludedFoldersScreen';
 import { SettingsScreen } from '../settings/SettingsScreen';
@@ -53,13 +56,13 @@ function BrowsePages() {
       screenOptions={{ headerShown: false, animation: still ? 'none' : 'default' }}
     >
       <Browse.Screen name="Tabs" component={TabPages} />
-<Browse.Screen name="Album" component={AlbumScreen} />
-<Browse.Screen name="Artist" component={ArtistScreen} />
-<Browse.Screen name="Folder" component={FolderScreen} />
-<Browse.Screen name="Genre" component={GenreScreen} />
-<Browse.Screen name="Settings" component={SettingsScreen} />
-<Browse.Screen name="ExcludedFolders" component={ExcludedFoldersScreen} />
-
+      <Browse.Screen name="Album" component={AlbumScreen} />
+      <Browse.Screen name="Artist" component={ArtistScreen} />
+      <Browse.Screen name="Folder" component={FolderScreen} />
+      <Browse.Screen name="Genre" component={GenreScreen} />
+      <Browse.Screen name="Playlist" component={PlaylistScreen} />
+      <Browse.Screen name="Settings" component={SettingsScreen} />
+      <Browse.Screen name="ExcludedFolders" component={ExcludedFoldersScreen} />
     </Browse.Navigator>
   );
 }
@@ -72,6 +75,8 @@ export function Navigator() {
       screenOptions={{ headerShown: false, animation: still ? 'none' : 'slide_from_bottom' }}
     >
       <Root.Screen name="Browse" component={BrowsePages} />
+      <Root.Screen name="Player" component={PlayerScreen} />
+      <Root.Screen name="HandsBusy" component={HandsBusyScreen} />
     </Root.Navigator>
   );
 }
