@@ -10,7 +10,7 @@ export default defineConfig({
   expect: { timeout: 15_000 },
   reporter: 'list',
   projects: [
-    { name: 'app', testIgnore: ['screenshots/**', 'release/**'] },
+    { name: 'app', testIgnore: 'release/**' },
     { name: 'build', testMatch: 'release/build.setup.ts' },
     { name: 'release', testMatch: 'release/*.spec.ts', dependencies: ['build'] },
   ],

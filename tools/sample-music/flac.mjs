@@ -38,9 +38,11 @@ class Bits {
 function frame(samples, number) {
   const bits = new Bits(samples.length * 4 + 32);
   // The block's size follows the frame's number, which is written as UTF-8 would write it.
-  const header = [0xff, 0xf8, 0x70, 0x08, ...Buffer.from(String.fromCodePoint(number))];
+  const header = [0xff, 0xf8, 0x7d, 0x08, ...Buffer.from(String.fromCodePoint(number))];
   for (const byte of header) bits.write(8, byte);
   bits.write(16, samples.length - 1);
+  // Chromium refused one of the songs while its frames left the rate to the stream's header.
+  bits.write(16, SAMPLE_RATE);
   bits.write(8, crc8(bits.bytes()));
 
   const order = Math.min(PREDICTOR_ORDER, samples.length);

@@ -84,6 +84,7 @@ export function EditableSongs(props: Props) {
     <View {...touches('scroll')} style={styles.fill}>
       <ReorderableList
         data={songs}
+        // @ts-expect-error The list runs on the builder API, whose type has another name in version 3.
         panGesture={pan}
         keyExtractor={({ entryId }) => String(entryId)}
         renderItem={({ item, index }) => <EditableRow song={item} index={index} list={props} />}

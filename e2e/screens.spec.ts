@@ -1,0 +1,113 @@
+import { openPlayer, playFromAlbum, secondsOf, tab } from './support/steps';
+import { expect, expectAccessible, test } from './support/test';
+import { touchDragBy, touchDragTo } from './support/touch';
+
+const order = (app) =>
+  app.button(/^Move /).evaluateAll((grips) => grips.map((grip) => grip.ariaLabel.slice(5)));
+
+test('acceptance 1: without access, Home shows the empty state and the banner', async ({ app }) => {
+  await app.open();
+  await app.button('Choose a music folder').waitFor();
+  await expectAccessible(app.page);
+  await app.button('Not now').click();
+  await app.page.getByText('Say what you want to hear').waitFor();
+  await app.button('Not now').click();
+
+  await expect(app.page.getByText('No music yet')).toBeVisible();
+  await expect(app.button('Grant access')).toBeVisible();
+  await expectAccessible(app.page);
+});
+
+test('acceptance 7: a playlist keeps a dragged order, and can be deleted', async ({ app }) => {
+  await app.startWith();
+  await tab(app, 'Library');
+  await tab(app, 'Playlists');
+  await app.button('New playlist').click();
+  await app.page.getByRole('textbox', { name: 'Name' }).fill('Run');
+  await app.button('Create').click();
+  await app.page.getByRole('dialog').waitFor({ state: 'detached' });
+  await tab(app, 'Library');
+  await tab(app, 'Songs');
+  for (const title of ['Blue Hour', 'First Ferry', 'Harbor Lights']) {
+    await app.button(`More for ${title}`).click();
+    await app.button('Add to playlist').click();
+    await app.button(/^Run,/).click();
+  }
+  await tab(app, 'Playlists');
+  await app.button('Run, 3 songs').click();
+  await touchDragTo(app.button('Move Harbor Lights'), app.button('Move Blue Hour'));
+  const dragged = ['Harbor Lights', 'Blue Hour', 'First Ferry'];
+  await expect.poll(() => order(app)).toEqual(dragged);
+
+  await app.restart(new URL(app.page.url()).pathname);
+  await expect.poll(() => order(app)).toEqual(dragged);
+  await expectAccessible(app.page);
+  await app.button('Playlist options').click();
+  await app.button('Delete playlist').click();
+  await app.button('Delete').click();
+  await expect(app.page.getByText('Deleted “Run”')).toBeVisible();
+  await app.open('/library');
+  await tab(app, 'Playlists');
+  await expect(app.page.getByText('No playlists yet')).toBeVisible();
+});
+
+test('acceptance 8: a favorite from the Player is in Favorites until it is taken back', async ({
+  app,
+}) => {
+  await app.startWith();
+  await app.playSong('Harbor Lights');
+  await tab(app, 'Favorites');
+  for (const [button, rows] of [
+    ['Favorite', 1],
+    ['Unfavorite', 0],
+  ]) {
+    await openPlayer(app);
+    await app.button(button).click();
+    await app.button('Close player').click();
+    await expect(app.page.getByRole('tab', { name: 'Favorites' })).toBeVisible();
+    await expect(app.button(/^Harbor Lights,/)).toHaveCount(rows);
+  }
+});
+
+test('the queue is reordered by a drag and shortened by a swipe', async ({ app }) => {
+  await app.startWith();
+  await playFromAlbum(app, 'Tides', 'Seven Bridges');
+  await openPlayer(app);
+  await expectAccessible(app.page);
+  await app.button('Queue').click();
+  await touchDragTo(app.button('Move Last Buoy'), app.button('Move Rain on Glass'));
+  await expect.poll(() => order(app)).toEqual(['Last Buoy', 'Rain on Glass', 'Walk by the Sea']);
+  await touchDragBy(app.button(/^Rain on Glass,/), { x: 160 });
+  await expect.poll(() => order(app)).toEqual(['Last Buoy', 'Walk by the Sea']);
+  await app.button('Undo').click();
+  await expect.poll(() => order(app)).toHaveLength(3);
+  await app.button('Close').click();
+  await app.button('Next').click();
+  await app.expectSounding('Last Buoy');
+});
+
+test('speed, lyrics and the hands-busy view are in the Player’s menu', async ({ app }) => {
+  await app.startWith();
+  await app.playSong('Harbor Lights');
+  await openPlayer(app);
+  await app.button('Player options').click();
+  await app.button(/^Speed/).click();
+  await app.page.getByRole('radio', { name: '1.5×' }).click();
+  await expect.poll(async () => (await app.sounding())[0]?.rate).toBe(1.5);
+
+  await app.button('Player options').click();
+  await app.button('Lyrics').click();
+  const line = app.page.getByRole('dialog').getByRole('button').nth(4);
+  const before = await secondsOf(app);
+  await line.click();
+  await expect(line).toHaveAttribute('aria-current', 'true');
+  expect(await secondsOf(app)).toBeGreaterThan(before + 5);
+  await app.button('Close').click();
+
+  await app.button('Player options').click();
+  await app.button('Hands-busy view').click();
+  await app.page.waitForURL(/hands/);
+  await expectAccessible(app.page);
+  await app.button('Pause').click();
+  await app.expectSilence();
+});

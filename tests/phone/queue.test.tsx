@@ -1,0 +1,92 @@
+import { act, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+import { audioModel } from './models/expo-audio';
+import { forceQuit, launch, pass } from './support/launch';
+import { PHONE_SONGS, removeMusic } from './support/music';
+import { phone } from './support/phone';
+import {
+  answer,
+  expectSilence,
+  expectSounding,
+  launchWithMusic,
+  playHarborLights,
+  press,
+} from './support/steps';
+import { volume } from './support/volumeHardware';
+
+const tides = PHONE_SONGS.filter(({ album }) => album === 'Tides');
+const idOf = async (app, title) => (await app.search.find(title)).tracks[0].id;
+
+test('a file that has gone is named and skipped; with all gone, one pass is made', async () => {
+  const app = await launchWithMusic();
+  removeMusic(tides[3].path);
+  await playHarborLights();
+  await press('button', 'Next');
+  await screen.findByText(/Can’t play “04 Low Water.mp3”/);
+  await expectSounding('05 Seven Bridges');
+
+  await act(() => app.player.setRepeat('all'));
+  for (const song of tides) if (song !== tides[3]) removeMusic(song.path);
+  await press('button', 'Next');
+  await screen.findByText('Nothing in the queue can be played.');
+  await expectSilence();
+});
+
+test('Play next wins under shuffle, and shuffle stays on', async () => {
+  const app = await launchWithMusic();
+  await playHarborLights();
+  await act(() => app.player.setShuffle(true));
+  await act(async () => app.player.playNext([await idOf(app, 'Last Buoy')]));
+  await pass(1000);
+  await pass(125_000);
+  await expectSounding('08 Last Buoy');
+  expect(app.player.store.getState().shuffle).toBe(true);
+});
+
+test('a song that was over 95% played resumes as the next one, from its start', async () => {
+  const app = await launchWithMusic();
+  await playHarborLights();
+  await act(() => app.player.seek(120_000));
+  await press('button', 'Pause');
+  await pass(100);
+  await forceQuit();
+
+  const { player } = await launch();
+  await screen.findByRole('button', { name: /^Continue listening: Low Water/ });
+  expect(player.progress.getState().positionMs).toBe(0);
+});
+
+test('acceptance 6: only a song heard for 10 s is in Recently Played', async () => {
+  const app = await launchWithMusic();
+  await playHarborLights();
+  await pass(2000);
+  await act(() => app.player.seek(60_000));
+  await pass(3000);
+  await press('button', 'Next');
+  await expectSounding('04 Low Water');
+  await pass(15_000);
+  expect(await app.history.recent()).toMatchObject([{ track: { title: 'Low Water' } }]);
+});
+
+test('two hours locked: the queue goes round, and the sleep timer ends it', async () => {
+  const app = await launchWithMusic();
+  await act(() => app.settings.update({ lockedPhoneVoice: true }));
+  await playHarborLights();
+  await act(() => app.player.setRepeat('all'));
+  await act(() => phone.lock());
+  await act(() => app.sleepTimer.start(120));
+
+  await pass(60 * 60_000);
+  if (Platform.OS === 'android') {
+    await act(() => volume.doublePress());
+    await answer('play seven bridges');
+    await expectSounding('Seven Bridges');
+  }
+  await pass(59 * 60_000);
+  const [{ path }] = audioModel.sounding();
+  expect(path).toContain(audioModel.lockScreen!.metadata!.title);
+  expect(await app.history.recent()).toHaveLength(8);
+
+  await pass(2 * 60_000);
+  await expectSilence();
+});
