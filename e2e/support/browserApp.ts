@@ -61,7 +61,7 @@ export class BrowserApp {
     await this.page.getByText('Say what you want to hear').waitFor();
     await this.button('Not now').click();
     await this.button(/^Shuffle/).waitFor();
-    await expect(this.page.getByRole('progressbar')).toHaveCount(0, { timeout: 60_000 });
+    await expect(this.page.locator('[aria-busy=true]')).toHaveCount(0, { timeout: 60_000 });
   }
 
   button(name: string | RegExp) {

@@ -24,9 +24,10 @@ export function AccessBanner() {
 /** Shown only while there are files to read, so the check at each launch moves nothing. */
 export function ScanProgress() {
   const { scanning, done, total } = useStore(useApp().scanner.store);
-  if (!scanning || total === 0) return null;
+  if (!scanning) return null;
+  if (total === 0) return <View aria-busy />;
   return (
-    <View style={styles.progress}>
+    <View aria-busy style={styles.progress}>
       <Text variant="detail" tone="secondary" tabular>
         {strings.musicAccess.reading(done, total)}
       </Text>
