@@ -1,5 +1,6 @@
+import { writeSongs } from '../tools/sample-music/index.mjs';
 import { failToHear, hear, untilListening } from './support/speech';
-import { openPlayer, playFromAlbum, say } from './support/steps';
+import { openPlayer, playFromAlbum, say, tab } from './support/steps';
 import { expect, expectAccessible, test } from './support/test';
 
 test.beforeEach(({ app }) => app.startWith());
@@ -75,4 +76,22 @@ test('without a recogniser the overlay takes a typed command', async ({ app }) =
   await app.page.getByRole('textbox', { name: 'Command' }).fill('play 7 bridges');
   await app.page.keyboard.press('Enter');
   await app.expectSounding('Seven Bridges');
+});
+
+test('when unsure it asks, and listens for the answer', async ({ app }, info) => {
+  const song = (title, artist) => ({ path: `${artist}.flac`, title, artist, seconds: 32 });
+  writeSongs(info.outputPath('more'), [
+    song('Marigold Lane', 'Tin Owls'),
+    song('Marigold Rain', 'Velvet Comet'),
+  ]);
+  await app.addFiles(info.outputPath('more'));
+  await tab(app, 'Library');
+  await app.button('Rescan library').click();
+  await expect(app.page.getByText('21 songs', { exact: true })).toBeVisible();
+
+  await say(app, 'play marigold');
+  await expect(app.page.getByText('Did you mean…')).toBeVisible();
+  await expectAccessible(app.page);
+  await hear(app.page, 'velvet comet');
+  await app.expectSounding('Velvet Comet');
 });

@@ -52,7 +52,10 @@ export function launchApp() {
   const fail = (error: unknown) => launch.setState({ state: 'failed', error }, true);
 
   async function start() {
-    const [app] = await Promise.all([openPorts().then((ports) => createApp(ports, WORDS)), loadFonts()]);
+    const [app] = await Promise.all([
+      openPorts().then((ports) => createApp(ports, WORDS)),
+      loadFonts(),
+    ]);
     launch.setState({ state: 'open', app, queries: createQueryClient(app.db) }, true);
     app.db.onDamage(fail);
     keepAvailableOffline();

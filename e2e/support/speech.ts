@@ -35,7 +35,9 @@ export async function hear(page: Page, ...transcripts: string[]) {
   await page.evaluate((heard) => {
     const alternatives = heard.map((transcript) => ({ transcript, confidence: 0.9 }));
     const results = [Object.assign(alternatives, { isFinal: true })];
-    window.activeRecognition!.finish(Object.assign(new Event('result'), { results, resultIndex: 0 }));
+    window.activeRecognition!.finish(
+      Object.assign(new Event('result'), { results, resultIndex: 0 }),
+    );
   }, transcripts);
 }
 

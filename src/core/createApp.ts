@@ -9,7 +9,11 @@ import type { Database } from './db/database';
 import type { Device } from './device';
 import type { Subscribe } from './emitter';
 import { parseLink } from './handsFree/links';
-import { VolumeShortcut, type ServiceNotification, type VolumeKeys } from './handsFree/volumeShortcut';
+import {
+  VolumeShortcut,
+  type ServiceNotification,
+  type VolumeKeys,
+} from './handsFree/volumeShortcut';
 import type { CoverStore } from './library/coverStore';
 import { Library } from './library/library';
 import type { MusicSource } from './library/musicSource';

@@ -54,5 +54,10 @@ export function PullToRefresh(props: { onRefresh: () => void; children?: ReactNo
 }
 
 const styles = StyleSheet.create({
-  dial: { position: 'absolute', alignSelf: 'center', padding: space.xs, borderRadius: radius.round },
+  dial: {
+    position: 'absolute',
+    alignSelf: 'center',
+    padding: space.xs,
+    borderRadius: radius.round,
+  },
 });

@@ -58,7 +58,11 @@ export function Screen({ title, onBack, actions, scroll, centered, children }: P
         <ScrollView
           automaticallyAdjustKeyboardInsets
           keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[styles.column, centered && styles.centered, { paddingBottom: space.listEnd + insets.bottom }]}
+          contentContainerStyle={[
+            styles.column,
+            centered && styles.centered,
+            { paddingBottom: space.listEnd + insets.bottom },
+          ]}
         >
           {children}
         </ScrollView>

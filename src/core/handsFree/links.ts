@@ -11,4 +11,3 @@ export function parseLink(url: string): LinkAction | null {
   const name = new URLSearchParams(query).get('name')?.trim().slice(0, MAX_NAME_LENGTH);
   return verb.toLowerCase() === 'play' && name ? { type: 'play', name } : { type: 'resume' };
 }
-

@@ -26,6 +26,8 @@ export interface SpeechRecognizer {
   systemLanguage(): string;
   /** Prompts only if the system still allows a prompt. */
   requestPermission(): Promise<boolean>;
+  /** Brings the prompt forward where it would otherwise wait for the first listening. */
+  promptInAdvance?(): Promise<boolean>;
   /** Hears one phrase. Resolves once the microphone is closed and music can sound properly again. */
   listen(request: ListenRequest): Promise<Hearing>;
 }

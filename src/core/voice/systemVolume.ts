@@ -5,7 +5,10 @@ export interface SystemVolume {
 }
 
 /** Stands in where the system's volume is out of reach, as in a browser. */
-export function playerVolume(player: { volume: number; setVolume(volume: number): Promise<void> }): SystemVolume {
+export function playerVolume(player: {
+  volume: number;
+  setVolume(volume: number): Promise<void>;
+}): SystemVolume {
   const maxStep = 100;
   return {
     read: async () => ({ step: Math.round(player.volume * maxStep), maxStep }),

@@ -58,7 +58,8 @@ export class VoiceSession {
   }
 
   requestPermission(): Promise<boolean> {
-    return this.deps.recognizer.requestPermission();
+    const { recognizer } = this.deps;
+    return recognizer.promptInAdvance?.() ?? recognizer.requestPermission();
   }
 
   /** Resolves when the whole exchange is over. Failures become replies, so it never rejects. */

@@ -65,7 +65,10 @@ function Listening() {
 
 function NothingToPlay() {
   const go = useGo();
-  const connected = useStore(useApp().spotify.account.store, ({ status }) => status === 'connected');
+  const connected = useStore(
+    useApp().spotify.account.store,
+    ({ status }) => status === 'connected',
+  );
   return (
     <NoMusic>
       {connected ? (

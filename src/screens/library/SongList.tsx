@@ -35,7 +35,8 @@ export function SongList({ context, ...rows }: Props) {
 /** On an album's page the cover would only repeat, so the track's number takes its place. */
 function albumPlace({ trackNumber, discNumber, artist }: Track) {
   return {
-    subtitle: discNumber && discNumber > 1 ? `${strings.browse.disc(discNumber)} · ${artist}` : artist,
+    subtitle:
+      discNumber && discNumber > 1 ? `${strings.browse.disc(discNumber)} · ${artist}` : artist,
     leading: (
       <Text tone="secondary" tabular centered style={styles.number}>
         {trackNumber ?? '–'}

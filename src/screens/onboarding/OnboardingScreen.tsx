@@ -17,19 +17,28 @@ export function OnboardingScreen() {
 
   const finish = () => notices.watch(settings.update({ onboarded: true }));
   const leaveMusic = () => (voice.canListen ? setStep('voice') : finish());
-  const askForMusic = () => (scanner.kind === 'import' ? scanner.addMusic() : scanner.requestAccess());
+  const askForMusic = () =>
+    scanner.kind === 'import' ? scanner.addMusic() : scanner.requestAccess();
 
   return (
     <Screen scroll centered title={strings.common.appName}>
       {step === 'music' ? (
         <EmptyState icon={Radio} title={words.music} message={words.musicDetail[scanner.kind]}>
-          <Button kind="primary" label={words.musicAction[scanner.kind]} onPress={() => notices.watch(askForMusic().finally(leaveMusic))} />
+          <Button
+            kind="primary"
+            label={words.musicAction[scanner.kind]}
+            onPress={() => notices.watch(askForMusic().finally(leaveMusic))}
+          />
           <Button label={words.skip} onPress={leaveMusic} />
         </EmptyState>
       ) : (
         <>
           <EmptyState icon={Mic} title={words.voice} message={words.voiceDetail}>
-            <Button kind="primary" label={words.voiceAction} onPress={() => notices.watch(voice.requestPermission().finally(finish))} />
+            <Button
+              kind="primary"
+              label={words.voiceAction}
+              onPress={() => notices.watch(voice.requestPermission().finally(finish))}
+            />
             <Button label={words.skip} onPress={finish} />
           </EmptyState>
           {shortcut.worksOnLockedPhone && <ShortcutRows />}

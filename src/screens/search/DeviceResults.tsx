@@ -38,7 +38,12 @@ export function DeviceResults({ query }: { query: string }) {
   if (isError) {
     return (
       <Section first title={onThisDevice} note={failed}>
-        <Button kind="quiet" label={strings.common.tryAgain} onPress={refetch} style={styles.more} />
+        <Button
+          kind="quiet"
+          label={strings.common.tryAgain}
+          onPress={refetch}
+          style={styles.more}
+        />
       </Section>
     );
   }

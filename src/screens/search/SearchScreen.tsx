@@ -1,7 +1,15 @@
+import { useFocusEffect } from '@react-navigation/native';
 import SearchIcon from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import { useRef, type ComponentRef } from 'react';
-import { ScrollView, StyleSheet, View, type ScrollViewProps, type TextInput } from 'react-native';
+import { useCallback, useRef, type ComponentRef } from 'react';
+import {
+  Platform,
+  ScrollView,
+  StyleSheet,
+  View,
+  type ScrollViewProps,
+  type TextInput,
+} from 'react-native';
 import { IconButton } from '../../ui/IconButton';
 import { Screen } from '../../ui/Screen';
 import { strings } from '../../ui/strings';
@@ -22,6 +30,13 @@ export function SearchScreen() {
   const streaming = useStreamingSearch(query, { spoken });
   const field = useRef<ComponentRef<typeof TextInput>>(null);
   const wide = useIsWide();
+
+  // On a phone the keyboard would hide the genres and the results of a spoken search.
+  useFocusEffect(
+    useCallback(() => {
+      if (Platform.OS === 'web' && !spoken) field.current?.focus();
+    }, [spoken]),
+  );
 
   const loadMoreAtEnd: ScrollViewProps['onScroll'] = ({ nativeEvent }) => {
     const { contentOffset, contentSize, layoutMeasurement } = nativeEvent;

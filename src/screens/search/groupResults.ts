@@ -31,7 +31,10 @@ export function groupResults({ artists, albums, playlists, genres }: Found, quer
     genres.map((genre) => result('Genre', genre)),
   ];
   // The best of each kind first, so that many artists cannot push the one playlist out of sight.
-  const all = [...kinds.flatMap((kind) => kind.slice(0, 1)), ...kinds.flatMap((kind) => kind.slice(1))];
+  const all = [
+    ...kinds.flatMap((kind) => kind.slice(0, 1)),
+    ...kinds.flatMap((kind) => kind.slice(1)),
+  ];
   const typed = fold(query);
   const exact = all.filter(({ name }) => fold(name) === typed).slice(0, 2);
   return { exact, others: all.filter((group) => !exact.includes(group)) };

@@ -24,7 +24,10 @@ export function useSearchText() {
   useEffect(() => {
     const query = text.trim();
     // Only typing has further letters to wait for.
-    const timer = setTimeout(() => setSettled({ query, spoken }), spoken || !query ? 0 : DEBOUNCE_MS);
+    const timer = setTimeout(
+      () => setSettled({ query, spoken }),
+      spoken || !query ? 0 : DEBOUNCE_MS,
+    );
     return () => clearTimeout(timer);
   }, [text, spoken]);
 

@@ -19,14 +19,39 @@ export function DataSection() {
 
   return (
     <Section title={words.title}>
-      <ActionRow title={words.backUp} description={words.backUpHint} onPress={() => notices.watch(backup.save())} />
-      <ActionRow title={words.restore} description={restore.isPending ? words.working : words.restoreHint} onPress={() => restore.mutate()} />
+      <ActionRow
+        title={words.backUp}
+        description={words.backUpHint}
+        onPress={() => notices.watch(backup.save())}
+      />
+      <ActionRow
+        title={words.restore}
+        description={restore.isPending ? words.working : words.restoreHint}
+        onPress={() => restore.mutate()}
+      />
       <ActionRow destructive title={words.clearHistory} onPress={() => setIsClearing(true)} />
 
-      {restore.data && <Dialog title={words.restored} message={words.restoreSummary(restore.data)} onClose={restore.reset} />}
-      {restore.error && <Dialog title={words.notRestored} message={strings.errorText(restore.error)} onClose={restore.reset} />}
+      {restore.data && (
+        <Dialog
+          title={words.restored}
+          message={words.restoreSummary(restore.data)}
+          onClose={restore.reset}
+        />
+      )}
+      {restore.error && (
+        <Dialog
+          title={words.notRestored}
+          message={strings.errorText(restore.error)}
+          onClose={restore.reset}
+        />
+      )}
       {isClearing && (
-        <Dialog title={words.clearTitle} message={words.clearMessage} confirm={{ label: words.clearConfirm, destructive: true, onPress: clearHistory }} onClose={() => setIsClearing(false)} />
+        <Dialog
+          title={words.clearTitle}
+          message={words.clearMessage}
+          confirm={{ label: words.clearConfirm, destructive: true, onPress: clearHistory }}
+          onClose={() => setIsClearing(false)}
+        />
       )}
     </Section>
   );

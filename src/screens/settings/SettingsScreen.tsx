@@ -21,7 +21,12 @@ export function SettingsScreen() {
       <VoiceSection />
       <SpotifySection />
       <Section title={words.playback}>
-        <SwitchRow title={words.evenLoudness} description={words.evenLoudnessDetail} value={evenLoudness} onChange={(on) => notices.watch(settings.update({ evenLoudness: on }))} />
+        <SwitchRow
+          title={words.evenLoudness}
+          description={words.evenLoudnessDetail}
+          value={evenLoudness}
+          onChange={(on) => notices.watch(settings.update({ evenLoudness: on }))}
+        />
       </Section>
       <DataSection />
       {device.platform === 'web' && <Section title={words.keyboard} note={words.keys} />}

@@ -31,7 +31,8 @@ export function GlobalCommands() {
       const command = commands[event.key.toLowerCase()];
       const owners = event.key === ' ' ? `${TAKES_TEXT}, ${TAKES_SPACE}` : TAKES_TEXT;
       const isTaken = event.target instanceof Element && event.target.closest(owners);
-      if (!command || isTaken || event.repeat || event.ctrlKey || event.metaKey || event.altKey) return;
+      if (!command || isTaken || event.repeat || event.ctrlKey || event.metaKey || event.altKey)
+        return;
       event.preventDefault();
       command();
     }

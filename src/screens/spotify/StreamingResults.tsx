@@ -22,20 +22,33 @@ export function StreamingResults({ search }: { search: StreamingSearch }) {
   }
 
   return (
-    <Section title={words.title} trailing={<SpotifyAttribution track={{ link: null }} />} note={search.foundNothing ? words.nothing : undefined}>
+    <Section
+      title={words.title}
+      trailing={<SpotifyAttribution track={{ link: null }} />}
+      note={search.foundNothing ? words.nothing : undefined}
+    >
       <ReconnectBanner />
       {results.map((result, index) => (
         <TrackRow
           key={result.uri}
           track={{ ...result, source: 'stream', playable: true }}
           onPress={() => notices.watch(play(index))}
-          onMenu={() => notices.watch(spotify.keep([result]).then(([track]) => track && openMenu(track)))}
+          onMenu={() =>
+            notices.watch(spotify.keep([result]).then(([track]) => track && openMenu(track)))
+          }
         />
       ))}
       {search.isSearching && <Waiting label={words.searching} />}
       {search.awaitsTouch && <ActionRow title={words.searchAnyway} onPress={search.allow} />}
       {search.hasMore && <ActionRow title={words.more} onPress={search.loadMore} />}
-      {problem && <ActionRow icon={CloudOff} title={words.unavailable} description={strings.spotifyProblemText(problem)} onPress={search.retry} />}
+      {problem && (
+        <ActionRow
+          icon={CloudOff}
+          title={words.unavailable}
+          description={strings.spotifyProblemText(problem)}
+          onPress={search.retry}
+        />
+      )}
     </Section>
   );
 }

@@ -1,13 +1,20 @@
 export const onboarding = {
   music: 'Your music, hands free',
   musicDetail: {
-    permission: 'The app looks for songs on this phone. Nothing is uploaded, and there is no account.',
+    permission:
+      'The app looks for songs on this phone. Nothing is uploaded, and there is no account.',
     import: 'Import songs now, or put them in this app’s folder in Files. Nothing is uploaded.',
-    folder: 'Choose the folder that holds your songs. They stay where they are, and nothing is uploaded.',
+    folder:
+      'Choose the folder that holds your songs. They stay where they are, and nothing is uploaded.',
   },
-  musicAction: { permission: 'Allow access to music', import: 'Import songs', folder: 'Choose a music folder' },
+  musicAction: {
+    permission: 'Allow access to music',
+    import: 'Import songs',
+    folder: 'Choose a music folder',
+  },
   voice: 'Say what you want to hear',
-  voiceDetail: 'Allow the microphone now, so that the question does not come up while you drive. It opens only when you ask.',
+  voiceDetail:
+    'Allow the microphone now, so that the question does not come up while you drive. It opens only when you ask.',
   voiceAction: 'Allow the microphone',
   skip: 'Not now',
 };

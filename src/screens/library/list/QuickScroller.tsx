@@ -101,7 +101,11 @@ function Marks({ stops, stopHeight }: { stops: Section[]; stopHeight: number }) 
         </Text>
       ) : (
         <View
-          style={{ width: !label && stop % 5 === 0 ? 10 : 4, height: 1, backgroundColor: colors.tick }}
+          style={{
+            width: !label && stop % 5 === 0 ? 10 : 4,
+            height: 1,
+            backgroundColor: colors.tick,
+          }}
         />
       )}
     </View>

@@ -1,0 +1,44 @@
+import fc from 'fast-check';
+import { readFileSync } from 'node:fs';
+import { examplesFor } from './examples';
+import { parse } from './parse';
+
+const examples = (language) => examplesFor(language).flatMap((topic) => topic.examples);
+
+test.each([
+  ['en', 'could you please pause the music', { intent: 'pause' }],
+  ['en', 'stop', { intent: 'pause' }],
+  ['en', 'go back', { intent: 'previous' }],
+  ['en', 'skip ahead thirty seconds', { intent: 'seek', byMs: 30_000 }],
+  ['en', 'stop in twenty minutes', { intent: 'sleep', after: 20 }],
+  ['en', 'find blue', { intent: 'find', query: 'blue' }],
+  ['es-ES', 'sube el volumen', { intent: 'volumeUp' }],
+  ['fr-FR', 'chanson suivante', { intent: 'next' }],
+  ['de-DE', 'nächstes Lied', { intent: 'next' }],
+  ['pt-BR', 'pausar', { intent: 'pause' }],
+  ['de-DE', 'next song', { intent: 'next' }],
+])('%s: %s', (language, said, command) => {
+  expect(parse([said], language)).toMatchObject({ command, tentative: false });
+});
+
+test('"turn down the lights" is no command', () => {
+  expect(parse(['turn down the lights'], 'en').tentative).toBe(true);
+});
+
+test('the manual lists every example', () => {
+  const manual = readFileSync(require.resolve('../../../../docs/voice.md'), 'utf8');
+  for (const example of examples('en')) expect(manual).toContain(example);
+});
+
+test('an invented name comes through "play" whole, in any language', () => {
+  const name = fc.stringMatching(/^zq[a-z]{3,8}( zq[a-z]{3,8}){0,3}$/);
+  fc.assert(
+    fc.property(name, fc.constantFrom('en', 'es', 'fr', 'de', 'pt', 'ja'), (title, language) => {
+      expect(parse([`play ${title}`], language).command).toMatchObject({
+        intent: 'play',
+        phrases: expect.arrayContaining([title]),
+      });
+    }),
+    { seed: 4 },
+  );
+});
