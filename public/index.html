@@ -45,6 +45,13 @@
         outline: 2px solid light-dark(#a04700, #ffb840);
         outline-offset: -2px;
       }
+      /* A field draws its own ring. */
+      input:focus-visible {
+        outline: none;
+      }
+      svg {
+        flex-shrink: 0;
+      }
     </style>
   </head>
   <body>

@@ -90,3 +90,23 @@ test('two hours locked: the queue goes round, and the sleep timer ends it', asyn
   await pass(2 * 60_000);
   await expectSilence();
 });
+
+test('Play next during the last song is appended, and plays next', async () => {
+  const app = await launchWithMusic();
+  await playHarborLights();
+  await act(async () => app.player.jumpTo((await app.player.wholeQueue()).entries.at(-1).entryId));
+  await act(async () => app.player.playNext([await idOf(app, 'First Ferry')]));
+  await pass(35_000);
+  await expectSounding('01 First Ferry');
+});
+
+test('of a queue of 10,000 the native list gets only the next few', async () => {
+  const app = await launchWithMusic();
+  const trackIds = Array(10_000).fill(await idOf(app, 'Low Water'));
+  await act(() =>
+    app.actions.playTracks(trackIds, 5000, { type: 'songs', refId: null, label: '' }),
+  );
+  await pass(1000);
+  await expectSounding('Low Water');
+  expect(audioModel.lockScreen!.urls).toHaveLength(5);
+});

@@ -30,7 +30,7 @@ class Playlist {
   // Status comes only while playing (BaseAudioPlayer.kt:54-71).
   private readonly ticker = nativeTimers.setInterval(() => this.playing && this.tick(), 1000);
 
-  constructor(private readonly urls: string[]) {}
+  constructor(readonly urls: string[]) {}
 
   get file() {
     return audioAt(this.urls[this.currentIndex]);

@@ -80,7 +80,7 @@ export const lastResorts: Rule[] = [
   {
     say: '^shuffle [play] {} $',
     means: (name) => ({ ...playName(name), shuffle: true }),
-    example: 'Shuffle Mara Quinn',
+    example: 'Shuffle Neon Orchard',
   },
   { say: '^[a|it|it a|i|to|the] <play> {} $', means: playName },
   { say: '^<open> {* (playlist|album) *} $', means: playName },
@@ -105,7 +105,7 @@ export const qualifiers: Qualifier[] = [
   {
     say: '^[only|all|just] [the|some|a|any] (<songs>|<song>|something|anything|everything) by {} $',
     adds: { only: ['artist'] },
-    example: 'Play something by Mara Quinn',
+    example: 'Play something by Neon Orchard',
   },
   {
     say: collection('playlist'),
