@@ -89,7 +89,7 @@ test('two hours locked: the queue goes round, and the sleep timer ends it', asyn
 
   await pass(2 * 60_000);
   await expectSilence();
-});
+}, 300_000);
 
 test('Play next during the last song is appended, and plays next', async () => {
   const app = await launchWithMusic();

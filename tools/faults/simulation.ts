@@ -31,7 +31,9 @@ export interface Step {
 
 /** The model that the database agrees with, after a step that may not have finished. */
 export function reconcile({ name, before, after }: Step, stored: Stored): Model {
-  if (differences(after, stored).length === 0) return after;
+  // The lists can look right although the scan ended before it read a changed file.
+  const finished = name === 'scan' ? { ...after, files: before.files } : after;
+  if (differences(finished, stored).length === 0) return finished;
   return requireMatch(name === 'scan' ? withSongsFound(before, stored) : before, stored, name);
 }
 
