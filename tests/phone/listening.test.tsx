@@ -124,3 +124,22 @@ test('a link plays a name', async () => {
   await act(() => openLink('voicemusic://play?name=low%20water'));
   await expectSounding('Low Water');
 });
+
+test('a steady "pause" is acted on before the recogniser ends, but a title is waited for', async () => {
+  await launchWithMusic();
+  await playHarborLights();
+  await press('button', 'Voice');
+  await pass(500);
+  await waitFor(() => expect(recognitionModel.isListening).toBe(true));
+  expect(recognitionModel.options).toMatchObject({
+    requiresOnDeviceRecognition: true,
+    contextualStrings: expect.arrayContaining(['Harbor Lights']),
+  });
+
+  await act(() => recognitionModel.hearSoFar('play low'));
+  await pass(900);
+  expect(recognitionModel.isListening).toBe(true);
+  await act(() => recognitionModel.hearSoFar('pause'));
+  await pass(900);
+  expect(audioModel.sounding()).toEqual([]);
+});

@@ -14,6 +14,8 @@ function end(name: string, event) {
 
 export const recognitionModel = {
   isListening: false,
+  hearSoFar: (transcript: string) => emit('result', { isFinal: false, results: [{ transcript }] }),
+  options: null,
   hear: (transcript: string) => end('result', { isFinal: true, results: [{ transcript }] }),
 };
 
@@ -30,7 +32,8 @@ export const ExpoSpeechRecognitionModule = {
     listeners.add(entry);
     return { remove: () => listeners.delete(entry) };
   },
-  start() {
+  start(options) {
+    recognitionModel.options = options;
     recognitionModel.isListening = true;
     // iOS switches the session to recording and never back (ExpoSpeechRecognizer.swift:625-632).
     if (Platform.OS === 'ios') audioModel.mode = { allowsRecording: true };
