@@ -43,7 +43,7 @@ export interface Ports extends VoicePorts {
   files: FileExchange;
   source: MusicSource;
   covers: CoverStore;
-  localOutput: AudioOutput;
+  createLocalOutput(covers: Pick<CoverStore, 'urlOf'>): AudioOutput;
   spotifyPlatform: SpotifyPlatform;
   systemVolume: SystemVolume | null;
   volumeKeys: VolumeKeys | null;
@@ -73,7 +73,8 @@ function joinParts(ports: Ports, words: Words) {
   const spotify = new Spotify({ ...base, history, platform: ports.spotifyPlatform });
   const music = { library, scanner, search, favorites, playlists, history, spotify };
 
-  const outputs = { local: ports.localOutput, stream: spotify.output };
+  const covers = withStreamingCovers(ports.covers, spotify.account);
+  const outputs = { local: ports.createLocalOutput(covers), stream: spotify.output };
   const player = new Player({ ...base, ...music, outputs });
   const actions = new Actions({ ...base, ...music, player });
   const sleepTimer = new SleepTimer({ ...base, player });
@@ -93,7 +94,7 @@ function joinParts(ports: Ports, words: Words) {
     ...{ db, clock, lifecycle, device, notices, settings, shortcut, voice },
     ...music,
     ...playback,
-    covers: withStreamingCovers(ports.covers, spotify.account),
+    covers,
     playlistFiles: new PlaylistFiles(base),
     backup: new Backup({ ...base, scanner }),
   };

@@ -23,7 +23,7 @@ export async function openPorts(): Promise<Ports> {
     db,
     device,
     files: fileExchange,
-    localOutput: createLocalOutput(local),
+    createLocalOutput: (covers) => createLocalOutput({ ...local, covers }),
     spotifyPlatform: createSpotifyPlatform(),
     systemVolume,
     volumeKeys,

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { audioModel } from './models/expo-audio';
 import { forceQuit, launch, pass } from './support/launch';
@@ -109,4 +109,27 @@ test('of a queue of 10,000 the native list gets only the next few', async () => 
   await pass(1000);
   await expectSounding('Low Water');
   expect(audioModel.lockScreen!.urls).toHaveLength(5);
+});
+
+test('with no account linked, the lock screen is not given a cover to fetch from Spotify', async () => {
+  const app = await launchWithMusic();
+  await playHarborLights();
+  const [saved] = await app.spotify.keep([
+    {
+      uri: 'spotify:track:1',
+      title: 'Blue Static',
+      artist: 'Paper Satellites',
+      album: null,
+      durationMs: 90_000,
+      artwork: 'https://covers.example/1',
+      link: null,
+    },
+  ]);
+
+  await act(() =>
+    app.actions.playTracks([saved.id], 0, { type: 'favorites', refId: null, label: '' }),
+  );
+  await waitFor(() => expect(audioModel.lockScreen!.metadata!.title).toBe('Blue Static'));
+
+  expect(audioModel.lockScreen!.metadata!.artworkUrl).toBeUndefined();
 });

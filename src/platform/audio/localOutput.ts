@@ -23,7 +23,7 @@ export function createLocalOutput({
   clock,
 }: {
   source: MusicSource;
-  covers: CoverStore;
+  covers: Pick<CoverStore, 'urlOf'>;
   clock: Clock;
 }): AudioOutput {
   const events = new Emitter<OutputEvent>();
