@@ -1,4 +1,4 @@
-import type { CoverStore } from '../library/coverStore';
+import { isRemoteArtwork, type CoverStore } from '../library/coverStore';
 import type { Account } from './account/account';
 
 type CoverUrls = Pick<CoverStore, 'urlOf'>;
@@ -10,7 +10,7 @@ type CoverUrls = Pick<CoverStore, 'urlOf'>;
 export function withStreamingCovers(stored: CoverUrls, account: Account): CoverUrls {
   return {
     async urlOf(artwork) {
-      if (!/^https?:/.test(artwork)) return stored.urlOf(artwork);
+      if (!isRemoteArtwork(artwork)) return stored.urlOf(artwork);
       return (await account.isLinked()) ? artwork : null;
     },
   };

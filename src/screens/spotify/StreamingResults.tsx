@@ -4,6 +4,7 @@ import { Section } from '../../ui/Section';
 import { strings } from '../../ui/strings';
 import { TrackRow } from '../../ui/TrackRow';
 import { useApp } from '../appContext';
+import { SEARCH } from '../library/contexts';
 import { useSongMenu } from '../library/useSongMenu';
 import { ReconnectBanner } from './ReconnectBanner';
 import { SpotifyAttribution } from './SpotifyAttribution';
@@ -18,7 +19,7 @@ export function StreamingResults({ search }: { search: StreamingSearch }) {
 
   async function play(index: number) {
     const trackIds = (await spotify.keep(results)).map(({ id }) => id);
-    await actions.playTracks(trackIds, index, { type: 'search', refId: null, label: '' });
+    await actions.playTracks(trackIds, index, SEARCH);
   }
 
   return (

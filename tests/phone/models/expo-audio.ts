@@ -10,7 +10,6 @@ export const audioModel = {
   mode: null as Partial<Expo.AudioMode> | null,
   /** The playlist that the lock screen shows and controls. */
   lockScreen: null as Playlist | null,
-  cuesPlayed: 0,
   sounding: () =>
     [...lists]
       .filter(({ playing }) => playing)
@@ -128,7 +127,7 @@ export function createAudioPlaylist({ sources }) {
 }
 
 export const createAudioPlayer = () => ({
-  play: () => audioModel.cuesPlayed++,
+  play: () => undefined,
   remove: () => undefined,
 });
 
@@ -138,5 +137,5 @@ export const setAudioModeAsync: typeof Expo.setAudioModeAsync = async (mode) => 
 
 onQuit(() => {
   for (const list of lists) list.destroy();
-  Object.assign(audioModel, { mode: null, cuesPlayed: 0 });
+  audioModel.mode = null;
 });

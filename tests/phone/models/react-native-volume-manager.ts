@@ -5,8 +5,6 @@ import { levelChanges, volume } from '../support/volumeHardware';
 
 const subscriptions = new Set<() => void>();
 
-export const volumeManagerModel = { listenerCount: () => subscriptions.size };
-
 export const getVolume: typeof Library.getVolume = async () => ({
   volume: volume.step / volume.maxStep,
 });

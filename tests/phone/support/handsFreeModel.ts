@@ -1,6 +1,6 @@
 import { Platform } from 'react-native';
 import type { HandsFreeModule } from '../../../modules/hands-free/index';
-import { nativeTimers, onQuit, onReset, phone } from './phone';
+import { nativeTimers, onQuit, phone } from './phone';
 import { keyEvents, levelChanges, volume } from './volumeHardware';
 
 const subscriptions = new Set<() => void>();
@@ -8,9 +8,6 @@ const delays = new Set<ReturnType<typeof nativeTimers.setTimeout>>();
 
 export const handsFreeModel = {
   microphoneServiceRunning: false,
-  /** Stands for a missing microphone permission. */
-  refusesService: false,
-  listenerCount: () => subscriptions.size,
 };
 
 /** Our Kotlin module, as HandsFreeModule.kt and MicrophoneService.kt define it. */
@@ -32,7 +29,7 @@ const model: HandsFreeModule = {
     }),
   startMicrophoneService() {
     // Android 14 refuses to start a microphone service from the background.
-    if (phone.isLocked() || handsFreeModel.refusesService) return;
+    if (phone.isLocked()) return;
     handsFreeModel.microphoneServiceRunning = true;
   },
   stopMicrophoneService() {
@@ -50,4 +47,3 @@ onQuit(() => {
   delays.clear();
   handsFreeModel.microphoneServiceRunning = false;
 });
-onReset(() => (handsFreeModel.refusesService = false));

@@ -17,14 +17,3 @@ export async function forceQuit() {
 
 /** Lets time pass with the screens mounted. */
 export const pass = (ms: number) => act(() => phone.advance(ms));
-
-/** For a launch that is meant to fail: shows whatever the app shows, and gives the error. */
-export async function launchToFailure() {
-  const { Root, started } = launchApp();
-  const error = await started.then(
-    () => null,
-    (reason) => reason,
-  );
-  await render(<Root />);
-  return error;
-}

@@ -2,7 +2,7 @@ import type { Clock } from '../../clock';
 import { Emitter } from '../../emitter';
 import type { Lifecycle } from '../../lifecycle';
 import type { Notices } from '../../notices';
-import type { AudioOutput, OutputEvent, OutputItem } from '../../playback/audioOutput';
+import type { AudioOutput, OutputEvent, OutputItem, OutputStart } from '../../playback/audioOutput';
 import type { WebApi } from '../api/webApi';
 import { problemOf, type SpotifyProblem } from '../problem';
 import { Complaints } from './complaints';
@@ -42,7 +42,7 @@ export class SpotifyOutput implements AudioOutput {
     this.complaints = new Complaints(deps.notices);
   }
 
-  async load(item: OutputItem, start: { positionMs: number; play: boolean; chosen?: boolean }) {
+  async load(item: OutputItem, start: OutputStart) {
     this.unload();
     const { positionMs, play, chosen = false } = start;
     this.loaded = { ...item, positionMs, starting: null, follower: null, playing: false };
