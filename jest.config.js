@@ -58,7 +58,10 @@ const phone = (platform) => ({
     '<rootDir>/tests/phone/setup.ts',
   ],
   setupFilesAfterEnv: ['<rootDir>/tests/phone/eachTest.ts'],
-  transform: { '\\.m?[jt]sx?$': babel(platform) },
+  transform: {
+    '\\.m?[jt]sx?$': babel(platform),
+    '\\.wav$': '<rootDir>/tests/phone/soundTransform.js',
+  },
   transformIgnorePatterns: transformOnly([...esmPackages, ...nativePackages]),
   moduleNameMapper: {
     ...fileType,

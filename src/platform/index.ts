@@ -1,6 +1,6 @@
 import type { Ports } from '../core/createApp';
 import { openDatabase } from '../core/db/openDatabase';
-import { createLocalOutput } from './audio/localOutput';
+import { LocalOutput } from './audio/localOutput';
 import { clock } from './clock';
 import { device } from './device';
 import { fileExchange } from './fileExchange';
@@ -23,7 +23,7 @@ export async function openPorts(): Promise<Ports> {
     db,
     device,
     files: fileExchange,
-    createLocalOutput: (covers) => createLocalOutput({ ...local, covers }),
+    createLocalOutput: (covers) => new LocalOutput({ ...local, covers }),
     spotifyPlatform: createSpotifyPlatform(),
     systemVolume,
     volumeKeys,

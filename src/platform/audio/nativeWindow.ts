@@ -1,12 +1,8 @@
-import { createAudioPlaylist, type AudioPlaylist, type AudioPlaylistStatus } from 'expo-audio';
+import type { AudioPlaylistStatus } from 'expo-audio';
 import { Platform } from 'react-native';
 import type { Cancel, Clock } from '../../core/clock';
-import type { OutputEvent, OutputItem } from '../../core/playback/audioOutput';
-
-export interface OpenItem extends OutputItem {
-  url: string;
-  release(): void;
-}
+import type { OutputEvent } from '../../core/playback/audioOutput';
+import { NativeSlots, type OpenItem } from './nativeSlots';
 
 interface Host {
   clock: Clock;
@@ -17,56 +13,58 @@ interface Host {
 /** iOS reports no errors for a playlist: a file that shows no length by then will not play. */
 const LOAD_LIMIT_MS = 8000;
 const NEAR_END_SECONDS = 3;
+const MOST_SLOTS = 500;
+const TAKE_OVER_MS = 2000;
 
-/**
- * One native playlist: the current item and the few after it. Items are only added and removed
- * behind the current one, because any other edit restarts the song on iOS.
- */
+/** Drives one native playlist, and turns its status reports into the output's events. */
 export class NativeWindow {
-  readonly list: AudioPlaylist;
-  private readonly items: OpenItem[];
-  private readonly subscriptions: { remove(): void }[];
-  private index = 1;
-  private state: 'live' | 'stopped' | 'over' = 'live';
+  readonly slots = new NativeSlots();
+  readonly list = this.slots.list;
+  private readonly subscription = this.list.addListener('playlistStatusUpdate', (status) =>
+    this.onStatus(status),
+  );
+  /** `parked` rests on a silence and passes the system's buttons on; `over` awaits the next load. */
+  private state: 'live' | 'parked' | 'over' = 'over';
+  /** Reports come late: after a move of ours, those about other slots are old news. */
+  private hasArrived = false;
+  private seeks = 0;
   private wantsSound = false;
   private playing = false;
-  private wasLoaded = false;
-  private secondsLeft = Infinity;
+  private wasInterrupted = false;
+  private hasFailed = false;
+  private song = { wasLoaded: false, seconds: 0, position: 0 };
   private cancelLoadLimit: Cancel | undefined;
 
-  constructor(
-    public current: OpenItem,
-    private readonly host: Host,
-  ) {
-    // The lock screen's Previous does nothing on a first item, so one stands before the song.
-    this.items = [current, current];
-    const sources = this.items.map(({ url }) => ({ uri: url }));
-    this.list = createAudioPlaylist({ sources, updateInterval: 1000, loop: 'none' });
-    this.list.skipTo(this.index);
-    this.subscriptions = [
-      this.list.addListener('trackChanged', () => this.followIndex()),
-      this.list.addListener('playlistStatusUpdate', (status) => this.onStatus(status)),
-    ];
+  constructor(private readonly host: Host) {}
+
+  /** iOS resumes an interrupted list when the call ends, even if it was paused in the meantime. */
+  get willResumeRegardless(): boolean {
+    return Platform.OS === 'ios' && this.wasInterrupted;
   }
 
-  get upcoming(): OpenItem[] {
-    return this.items.slice(this.index + 1);
+  /** Android's list stays dead after a bad file. */
+  get isSpent(): boolean {
+    return this.hasFailed || this.willResumeRegardless || this.list.trackCount > MOST_SLOTS;
   }
 
-  keepUpcoming(count: number): void {
-    while (this.upcoming.length > count) {
-      this.list.remove(this.items.length - 1);
-      this.items.pop()?.release();
-    }
+  /** Ends up paused at the item's start; with null, parked. */
+  moveOnTo(item: OpenItem | null): void {
+    this.leave();
+    this.hasArrived = false;
+    this.playing = false;
+    this.song = { wasLoaded: false, seconds: 0, position: 0 };
+    this.state = item ? 'live' : 'parked';
+    this.slots.moveOnTo(item);
   }
 
-  append(item: OpenItem): void {
-    this.items.push(item);
-    this.list.add({ uri: item.url });
+  /** Falls silent and reports nothing more about the current item. */
+  leave(): void {
+    this.state = 'over';
+    this.pause();
   }
 
   play(): void {
-    this.state = 'live';
+    if (this.state !== 'live') return;
     this.wantsSound = true;
     this.list.play();
     this.limitLoading();
@@ -75,101 +73,131 @@ export class NativeWindow {
   pause(): void {
     this.wantsSound = false;
     this.cancelLoadLimit?.();
+    if (this.state === 'live') this.setPlaying(false);
     this.list.pause();
   }
 
-  /** Falls silent but keeps the lock screen, which Android would not give back from the background. */
-  stop(): void {
-    this.state = 'stopped';
-    this.pause();
+  async seek(positionMs: number): Promise<void> {
+    this.song.position = positionMs / 1000;
+    this.seeks++;
+    await this.list.seekTo(positionMs / 1000).finally(() => this.seeks--);
   }
 
-  destroy(): void {
-    this.stop();
-    for (const subscription of this.subscriptions) subscription.remove();
-    this.list.destroy();
-    for (const item of new Set(this.items.slice(this.index - 1))) item.release();
+  /** Another list is taking the lock screen over. Destroying this one before it has would end it. */
+  retire(): void {
+    this.leave();
+    this.subscription.remove();
+    // Should iOS resume it in the meantime, nothing is heard.
+    this.list.muted = true;
+    this.host.clock.after(TAKE_OVER_MS, () => this.slots.destroy());
   }
 
   private limitLoading(): void {
     this.cancelLoadLimit?.();
     this.cancelLoadLimit = this.host.clock.after(LOAD_LIMIT_MS, () => {
-      if (!(this.list.duration > 0 || this.list.currentTime > 0)) this.fail();
+      if (!(this.list.duration > 0 || this.list.playing)) this.fail();
+      // Android withholds the sound, without a word, while another app has the right to it.
+      else if (!this.list.playing) this.host.emit({ type: 'playingChanged', playing: false });
     });
   }
 
   private fail(): void {
-    if (this.state !== 'live') return;
-    this.state = 'over';
+    const { current } = this.slots;
+    if (this.state !== 'live' || !current) return;
+    this.hasFailed = true;
+    this.leave();
     const failure = { scope: 'track', cause: 'unreadable' } as const;
-    this.host.emit({ type: 'failed', entryId: this.current.entryId, failure });
-  }
-
-  /** The system's Next and Previous move the native list without asking. */
-  private followIndex(): void {
-    const target = this.list.currentIndex;
-    if (target === this.index) return;
-    const next = this.items[this.index + 1];
-    const skipsRepeat =
-      next?.entryId === this.current.entryId && this.secondsLeft > NEAR_END_SECONDS;
-    if (target < this.index || !next || skipsRepeat || this.state === 'stopped') {
-      this.list.skipTo(this.index);
-      return this.host.emit({
-        type: 'skipRequested',
-        direction: target < this.index ? 'previous' : 'next',
-      });
-    }
-    if (this.index > 1) this.items[this.index - 1]?.release();
-    this.index++;
-    this.current = next;
-    this.state = 'live';
-    this.wasLoaded = false;
-    this.secondsLeft = Infinity;
-    this.limitLoading();
-    this.host.onItemChange(next);
-    this.host.emit({ type: 'advanced', entryId: next.entryId });
-    this.followIndex();
-  }
-
-  private isBroken(status: AudioPlaylistStatus): boolean {
-    // Android adds a field that the type lacks.
-    if ('error' in status && status.error) return true;
-    // A browser only stops, and no longer counts the file as loaded.
-    const hasGivenUp = this.wantsSound && !status.playing && !status.isLoaded;
-    return Platform.OS === 'web' && hasGivenUp && (this.wasLoaded || status.duration === 0);
+    this.host.emit({ type: 'failed', entryId: current.entryId, failure });
   }
 
   private onStatus(status: AudioPlaylistStatus): void {
-    const { emit } = this.host;
-    this.followIndex();
-    if (status.currentIndex !== this.index) return;
-    if (this.state === 'stopped' && this.list.playing) {
-      this.list.pause();
-      return emit({ type: 'toggleRequested' });
-    }
-    if (this.state !== 'live') return;
-    if (this.isBroken(status)) return this.fail();
+    // Android adds a field that the type lacks.
+    const hasError = 'error' in status && Boolean(status.error);
+    this.hasFailed ||= hasError;
+    this.hasArrived ||= status.currentIndex === this.slots.index;
+    if (hasError && !this.hasArrived) return this.fail();
+    if (this.state === 'over' || !this.hasArrived) return;
 
-    const { entryId } = this.current;
-    if (status.didJustFinish) {
-      this.playing = false;
-      return emit({ type: 'ended', entryId });
+    if (status.currentIndex < this.slots.index) return this.comeBack('previous');
+    if (this.state === 'parked') return this.passButtonsOn(status);
+    while (this.state === 'live' && status.currentIndex > this.slots.index) this.goOn();
+    if (hasError || this.browserHasGivenUp(status)) this.fail();
+    if (this.state === 'live' && status.currentIndex === this.slots.index) this.report(status);
+  }
+
+  /** The queue decides what the button means, the 3 s rule included. */
+  private comeBack(direction: 'next' | 'previous'): void {
+    this.hasArrived = false;
+    this.list.skipTo(this.slots.index);
+    this.host.emit({ type: 'skipRequested', direction });
+  }
+
+  private passButtonsOn(status: AudioPlaylistStatus): void {
+    if (status.currentIndex > this.slots.index) return this.comeBack('next');
+    if (!this.list.playing) return;
+    this.list.pause();
+    void this.seek(0);
+    this.host.emit({ type: 'toggleRequested' });
+  }
+
+  /** The list has left the current item: it ran out, Next was pressed, or iOS could not play it. */
+  private goOn(): void {
+    const { current, upcoming } = this.slots;
+    const [next] = upcoming;
+    const { wasLoaded, seconds, position } = this.song;
+    if (!current) return;
+    if (Platform.OS === 'ios' && this.wantsSound && !wasLoaded) return this.fail();
+
+    const ranOut = seconds > 0 && seconds - position <= NEAR_END_SECONDS;
+    if (!next || (next.entryId === current.entryId && !ranOut)) {
+      // The silence plays on, which keeps the app awake while the queue decides.
+      this.state = 'over';
+      return this.host.emit(
+        ranOut && this.wantsSound
+          ? { type: 'ended', entryId: current.entryId }
+          : { type: 'skipRequested', direction: 'next' },
+      );
     }
-    this.wasLoaded ||= status.isLoaded;
-    if (status.duration > 0) {
-      this.secondsLeft = status.duration - status.currentTime;
-      const durationMs = Math.round(status.duration * 1000);
-      emit({
-        type: 'progressed',
-        entryId,
-        positionMs: Math.round(status.currentTime * 1000),
-        durationMs,
-      });
+    this.slots.follow();
+    this.song = { wasLoaded: false, seconds: 0, position: 0 };
+    if (this.playing) this.limitLoading();
+    this.host.onItemChange(next);
+    this.host.emit({ type: 'advanced', entryId: next.entryId });
+  }
+
+  /** A browser only stops, and no longer counts the file as loaded. */
+  private browserHasGivenUp({ playing, isLoaded, duration }: AudioPlaylistStatus): boolean {
+    const hasStopped = this.wantsSound && !playing && !isLoaded;
+    return Platform.OS === 'web' && hasStopped && (this.song.wasLoaded || duration === 0);
+  }
+
+  private report(status: AudioPlaylistStatus): void {
+    const { current } = this.slots;
+    this.song.wasLoaded ||= status.isLoaded;
+    if (current && status.duration > 0) {
+      this.song.seconds = status.duration;
+      if (status.playing) this.cancelLoadLimit?.();
+      if (this.seeks === 0) {
+        this.song.position = status.currentTime;
+        this.host.emit({
+          type: 'progressed',
+          entryId: current.entryId,
+          positionMs: Math.round(status.currentTime * 1000),
+          durationMs: Math.round(status.duration * 1000),
+        });
+      }
     }
     // A phone is "not playing" while it buffers, which is no pause.
     const isWaiting = Platform.OS !== 'web' && status.isBuffering && this.wantsSound;
-    if (status.playing === this.playing || (!status.playing && isWaiting)) return;
-    this.playing = status.playing;
-    emit({ type: 'playingChanged', playing: status.playing });
+    const precedesOurPause = () => !this.wantsSound && !this.list.playing;
+    if (status.playing ? !precedesOurPause() : !isWaiting) this.setPlaying(status.playing);
+  }
+
+  private setPlaying(playing: boolean): void {
+    if (playing === this.playing) return;
+    this.playing = playing;
+    this.wasInterrupted = !playing && this.wantsSound;
+    this.wantsSound ||= playing;
+    this.host.emit({ type: 'playingChanged', playing });
   }
 }

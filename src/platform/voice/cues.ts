@@ -33,7 +33,7 @@ export const cues: Cues = {
     // By default iOS ends the audio session with the sound, and the recording or reply with it.
     const player = createAudioPlayer(sound, { keepAudioSessionActive: true });
     player.play();
-    clock.after(RELEASE_AFTER_MS, () => player.remove());
+    clock.after(RELEASE_AFTER_MS, () => player.release());
     await Promise.all([vibrate(), wait(clock, SOUNDING_MS)]);
   },
 };

@@ -1,141 +1,115 @@
-// Paths in comments are inside expo-audio.
+// Files in comments are expo-audio's.
 import type * as Expo from 'expo-audio';
 import { Platform } from 'react-native';
-import { audioAt } from '../support/music';
-import { nativeTimers, onQuit } from '../support/phone';
+import { nativeTimers, onQuit, onReset, phone } from '../support/phone';
+import { PlaylistModel, type PlaylistHost } from '../support/playlistModel';
 
-const lists = new Set<Playlist>();
+const TAKE_OVER_MS = 10;
+const isAndroid = Platform.OS === 'android';
 
-export const audioModel = {
-  mode: null as Partial<Expo.AudioMode> | null,
-  /** The playlist that the lock screen shows and controls. */
-  lockScreen: null as Playlist | null,
-  sounding: () =>
-    [...lists]
-      .filter(({ playing }) => playing)
-      .map(({ file, currentTime, volume }) => ({ path: file!.path, seconds: currentTime, volume })),
+const lists = new Set<PlaylistModel>();
+let isInterrupted = false;
+let hasService = false;
+
+const host: PlaylistHost = {
+  lagMs: 0,
+  iosPassesBadFiles: false,
+
+  mayPlay(list) {
+    if (!isAndroid) return true;
+    // Off screen, only an app with a playback service is given the sound (AudioModule.kt:268-275).
+    if (phone.isLocked() && !hasService) return false;
+    // During a call it is promised for afterwards (AudioModule.kt:311-315).
+    list.interrupted = isInterrupted;
+    return !isInterrupted;
+  },
+
+  // It happens a moment later (AudioPlaybackServiceConnection.kt:53-75, MediaController.swift:52-56).
+  giveLockScreenTo(list) {
+    nativeTimers.setTimeout(() => {
+      if (!lists.has(list)) return;
+      // Android 12 starts no service from the background (AudioControlsService.kt:377-393).
+      hasService ||= !phone.isLocked();
+      if (hasService || !isAndroid) audioModel.lockScreen = list;
+    }, TAKE_OVER_MS);
+  },
+
+  // Destroying the active list ends the service (AudioModule.kt:1116, AudioControlsService.kt:496-508).
+  forget(list) {
+    lists.delete(list);
+    if (audioModel.lockScreen !== list) return;
+    audioModel.lockScreen = null;
+    hasService = false;
+  },
 };
 
-/** It has no `insert`: on iOS that restarts the song (ios/AudioPlaylist.swift:177-197). */
-class Playlist {
-  currentIndex = 0;
-  currentTime = 0;
-  playbackRate = 1;
-  volume = 1;
-  metadata: Expo.AudioMetadata | undefined;
-  private wantsPlay = false;
-  private error: string | undefined;
-  private readonly listeners = new Set<{ name: string; listener: (event) => void }>();
-  // Status comes only while playing (BaseAudioPlayer.kt:54-71).
-  private readonly ticker = nativeTimers.setInterval(() => this.playing && this.tick(), 1000);
+export const audioModel = {
+  quirks: host as Pick<PlaylistHost, 'lagMs' | 'iosPassesBadFiles'>,
+  mode: null as Partial<Expo.AudioMode> | null,
+  /** The playlist that the lock screen shows and controls. */
+  lockScreen: null as PlaylistModel | null,
+  /** The names of the short sounds played, oldest first. */
+  cues: [] as string[],
+  listCount: () => lists.size,
 
-  constructor(readonly urls: string[]) {}
+  sounding: () =>
+    [...lists]
+      .filter(({ playing, isSilent }) => playing && !isSilent)
+      .map(({ file, currentTime, volume }) => ({ path: file!.path, seconds: currentTime, volume })),
 
-  get file() {
-    return audioAt(this.urls[this.currentIndex]);
-  }
-  get duration() {
-    return this.error ? 0 : (this.file?.durationMs ?? 0) / 1000;
-  }
-  get playing() {
-    return this.wantsPlay && this.duration > 0;
-  }
+  /** A call, or anything else that borrows the sound (AudioModule.kt:107-115, AudioModule.swift:671-686). */
+  beginInterruption() {
+    isInterrupted = true;
+    for (const list of lists) {
+      list.interrupted = list.playing;
+      list.setWantsPlay(false);
+    }
+  },
 
-  addListener(name: string, listener) {
-    const entry = { name, listener };
-    this.listeners.add(entry);
-    return { remove: () => this.listeners.delete(entry) };
-  }
-  play() {
-    this.wantsPlay = true;
-    this.report();
-  }
-  pause() {
-    this.wantsPlay = false;
-    this.report();
-  }
-  /** The lock screen's buttons, handled natively (AudioControlsService.kt:578-584). */
-  next() {
-    this.skipTo(this.currentIndex + 1);
-  }
-  /** No 3 s rule, and nothing on the first item (AudioPlaylist.kt:128-134). */
-  previous() {
-    this.skipTo(this.currentIndex - 1);
-  }
-  skipTo(currentIndex: number) {
-    if (!this.urls[currentIndex]) return;
-    const previousIndex = this.currentIndex;
-    Object.assign(this, { currentIndex, currentTime: 0 });
-    this.emit('trackChanged', { previousIndex, currentIndex });
-    this.report();
-  }
-  async seekTo(seconds: number) {
-    this.currentTime = seconds;
-    this.report();
-  }
-  add({ uri }) {
-    this.urls.push(uri);
-  }
-  remove(index: number) {
-    if (index <= this.currentIndex)
-      throw new Error('Restarts the song (AudioPlaylist.swift:208-221)');
-    this.urls.splice(index, 1);
-  }
-  setActiveForLockScreen(active: boolean, metadata) {
-    audioModel.lockScreen = active ? this : null;
-    this.metadata = metadata;
-  }
-  /** It does not follow the track by itself (MetadataInjectingPlayer.kt:39-49). */
-  updateLockScreenMetadata(metadata) {
-    this.metadata = metadata;
-  }
-  destroy() {
-    nativeTimers.clear(this.ticker);
-    this.listeners.clear();
-    lists.delete(this);
-    if (audioModel.lockScreen === this) audioModel.lockScreen = null;
-  }
+  /** AudioModule.kt:175-181, AudioModule.swift:761-773. */
+  endInterruption() {
+    isInterrupted = false;
+    for (const list of lists) {
+      if (list.interrupted) list.setWantsPlay(true);
+      list.interrupted = false;
+    }
+  },
 
-  private tick() {
-    this.currentTime += this.playbackRate;
-    if (this.currentTime < this.duration) return this.report();
-    if (this.urls[this.currentIndex + 1]) return this.next();
-    this.wantsPlay = false;
-    this.report(true);
-  }
+  /** Wired or Bluetooth (AudioPlaylist.kt:31, AudioModule.swift:716). */
+  unplug() {
+    for (const list of lists) list.setWantsPlay(false);
+  },
+};
 
-  private report(didJustFinish = false) {
-    // Android's list stays dead after a bad file (AudioPlaylist.kt:74); iOS says nothing at all.
-    if (!this.file && Platform.OS === 'android') this.error = 'Source error';
-    const { currentIndex, currentTime, duration, playing, error } = this;
-    const status = { currentIndex, currentTime, duration, playing, error, didJustFinish };
-    this.emit('playlistStatusUpdate', { ...status, isLoaded: duration > 0, isBuffering: false });
-  }
-
-  /** Events reach JavaScript after the call that caused them has returned. */
-  private emit(name: string, event) {
-    queueMicrotask(() =>
-      this.listeners.forEach((entry) => entry.name === name && entry.listener(event)),
-    );
-  }
-}
-
-export function createAudioPlaylist({ sources }) {
-  const list = new Playlist(sources.map(({ uri }) => uri));
+export function createAudioPlaylist({ sources = [] }: Expo.AudioPlaylistOptions): PlaylistModel {
+  const list = new PlaylistModel(
+    sources.map((source) => (source as { uri: string }).uri),
+    host,
+  );
   lists.add(list);
   return list;
 }
 
-export const createAudioPlayer = () => ({
-  play: () => undefined,
-  remove: () => undefined,
+export const createAudioPlayer = (source: string): Pick<Expo.AudioPlayer, 'play' | 'release'> => ({
+  play: () => void audioModel.cues.push(source.replace(/^.*\/|\.wav$/g, '')),
+  release: () => undefined,
 });
 
+/** A field that is left out goes back to its default (AudioRecords.kt:27, AudioModule.swift:846-856). */
 export const setAudioModeAsync: typeof Expo.setAudioModeAsync = async (mode) => {
   audioModel.mode = mode;
 };
 
 onQuit(() => {
-  for (const list of lists) list.destroy();
+  for (const list of lists) {
+    list.destroy();
+    list.release();
+  }
   audioModel.mode = null;
+});
+
+onReset(() => {
+  Object.assign(host, { lagMs: 0, iosPassesBadFiles: false });
+  isInterrupted = false;
+  audioModel.cues = [];
 });

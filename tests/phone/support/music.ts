@@ -41,6 +41,11 @@ export function removeMusic(path: string): void {
   }
 }
 
+/** The file stays where it is, but no player can make sense of it. */
+export function damageMusic(path: string): void {
+  disk.files.get(musicPath(path))!.media!.durationMs = null;
+}
+
 /** What a player finds at an address. Null when it cannot open it. */
 export function audioAt(url: string): { path: string; durationMs: number | null } | null {
   const file = readableFile(url);

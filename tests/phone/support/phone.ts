@@ -55,6 +55,8 @@ function setAppState(state: 'active' | 'background') {
 
 export const phone = {
   advance: (ms: number) => jest.advanceTimersByTimeAsync(ms),
+  /** From here on only `advance` moves time, however busy the machine is. */
+  stopTime: () => void jest.setTimerTickMode({ mode: 'manual' }),
   isLocked: () => AppState.currentState === 'background',
   lock: () => setAppState('background'),
   unlock() {

@@ -43,7 +43,7 @@ const realFetch = globalThis.fetch;
  * Moves a test clock over real HTTP. Time stands still while a reply is on its way, unless the
  * stand-in is holding that reply back.
  */
-export function paceWithNetwork(clock: TestClock, standIn: SpotifyStandIn) {
+export function paceWithNetwork(clock: Pick<TestClock, 'advance'>, standIn: SpotifyStandIn) {
   let inFlight = 0;
   const urls: string[] = [];
 
