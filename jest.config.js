@@ -1,6 +1,9 @@
 const fs = require('node:fs');
 const path = require('node:path');
 
+// The presets' `fetch` is a mock. This leaves Node's in place, for real HTTP to the stand-in.
+process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
+
 const esmPackages = [
   'music-metadata',
   'strtok3',
