@@ -31,7 +31,9 @@ export class SleepTimer {
     // Progress wakes it too, in case timers are stopped with the screen off.
     deps.player.progress.subscribe(() => {
       this.progressedAt = deps.clock.now();
-      if (this.store.getState() !== OFF) this.step();
+      const { endsAt, atEndOfSong } = this.store.getState();
+      const isNear = endsAt !== null && endsAt - this.progressedAt < 2 * FADE_MS;
+      if (atEndOfSong || isNear) this.step();
     });
   }
 
