@@ -16,9 +16,11 @@ export interface PlayName extends PlayManner {
   garbled?: string[];
 }
 
+export type ListName = 'favorites' | 'songs' | 'mostPlayed' | 'recentlyAdded';
+
 export interface PlayList extends PlayManner {
   intent: 'play';
-  list: 'favorites' | 'songs';
+  list: ListName | 'thisAlbum' | 'thisArtist';
 }
 
 export type View = 'lyrics' | 'queue' | 'player' | 'handsBusy';
@@ -27,7 +29,8 @@ export type Command =
   | PlayName
   | PlayList
   | { intent: 'pause' | 'resume' | 'next' | 'previous' | 'startOver' }
-  | { intent: 'volumeUp' | 'volumeDown' | 'mute' | 'unmute' }
+  | { intent: 'volumeUp' | 'volumeDown' | 'setVolume'; toPercent?: number }
+  | { intent: 'mute' | 'unmute' }
   | { intent: 'whatsPlaying' | 'undo' | 'cancel' | 'help' | 'unknown' }
   | { intent: 'find'; query: string }
   | { intent: 'addToPlaylist'; name: string }

@@ -1,5 +1,6 @@
 import type { Clock } from '../clock';
 import type { Favorites } from '../collections/favorites';
+import type { History } from '../collections/history';
 import type { Playlists } from '../collections/playlists';
 import type { Library } from '../library/library';
 import type { Lifecycle } from '../lifecycle';
@@ -22,6 +23,7 @@ export interface VoiceDeps extends VoicePorts {
   library: Library;
   favorites: Favorites;
   playlists: Playlists;
+  history: History;
   search: Search;
   player: Player;
   actions: Actions;

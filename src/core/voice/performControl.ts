@@ -6,7 +6,7 @@ import type { Command } from './command';
 import type { VoiceDeps } from './deps';
 import { failed, type Control, type Outcome } from './reply';
 import { isOffLimits } from './spotifyByVoice';
-import { stepVolume } from './volumeStep';
+import { setVolume, stepVolume } from './volumeStep';
 
 const SPEED_STEP = 0.25;
 
@@ -31,10 +31,13 @@ export async function performControl(deps: VoiceDeps, command: Control): Promise
     case 'undo':
       return (await notices.undoLatest()) ? done(command) : failed('nothingToUndo');
     case 'volumeUp':
-    case 'volumeDown': {
-      const isUp = command.intent === 'volumeUp';
-      if (isUp) await player.setMuted(false);
-      const { percent, undo } = await stepVolume(volume, isUp ? 1 : -1);
+    case 'volumeDown':
+    case 'setVolume': {
+      const isDown = command.intent === 'volumeDown';
+      if (!isDown) await player.setMuted(false);
+      const { percent, undo } = await (command.toPercent === undefined
+        ? stepVolume(volume, isDown ? -1 : 1)
+        : setVolume(volume, command.toPercent));
       return { reply: { kind: 'volume', percent }, undo };
     }
     case 'speed':

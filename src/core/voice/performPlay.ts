@@ -10,6 +10,8 @@ import { isOffLimits, matchOnSpotify, mayAskSpotify, type SpotifyMatch } from '.
 /** Its label stays empty, so that nothing said is ever stored. */
 const VOICE: PlaybackContext = { type: 'voice', refId: null, label: '' };
 
+const TOP_SONGS = 100;
+
 /** The library first, then Spotify. Sure: play it. Unsure: ask. */
 export async function playName(
   deps: VoiceDeps,
@@ -67,8 +69,33 @@ export async function playTarget(
 }
 
 export async function playList(deps: VoiceDeps, { list, shuffle }: PlayList): Promise<Outcome> {
-  const started = await playCollection(deps, { type: list, refId: null, label: '' }, { shuffle });
+  if (list === 'thisAlbum' || list === 'thisArtist') return playAround(deps, list);
+  const started =
+    list === 'favorites' || list === 'songs'
+      ? await playCollection(deps, { type: list, refId: null, label: '' }, { shuffle })
+      : await playTop(deps, list);
   return started ? { reply: { kind: 'playing', what: list, shuffle } } : failed('nothingToPlay');
+}
+
+/** The album or the artist of the current song. */
+async function playAround(deps: VoiceDeps, list: 'thisAlbum' | 'thisArtist'): Promise<Outcome> {
+  const { library, player } = deps;
+  const { track } = player.store.getState();
+  if (!track) return failed('nothingPlaying');
+  const kind = list === 'thisAlbum' ? 'album' : 'artist';
+  const id = kind === 'album' ? track.albumId : track.artistId;
+  if (id === null) return failed('notInLibrary');
+  const name = kind === 'album' ? track.album : (await library.artist(id))?.name;
+  return playTarget(deps, { kind, id, name: name ?? '' }, {});
+}
+
+async function playTop(deps: VoiceDeps, list: 'mostPlayed' | 'recentlyAdded') {
+  const { history, library } = deps;
+  if (list === 'mostPlayed' && (await history.recent()).length === 0) return false;
+  const top = await library.songs(list === 'mostPlayed' ? 'plays' : 'added').page(0, TOP_SONGS);
+  const trackIds = top.filter(({ playable }) => playable).map(({ id }) => id);
+  await playTracks(deps, trackIds, VOICE, {});
+  return trackIds.length > 0;
 }
 
 /** False when there is nothing in it to play. */

@@ -2,7 +2,7 @@ import type { Track } from '../library/track';
 import type { Undo } from '../notices';
 import type { Target } from '../search/match';
 import type { SpotifyProblem } from '../spotify/problem';
-import type { Command, PlayList, PlayManner } from './command';
+import type { Command, ListName, PlayManner } from './command';
 import type { SpeechProblem } from './ports';
 
 export type VoiceProblem =
@@ -10,6 +10,8 @@ export type VoiceProblem =
   | 'notUnderstood'
   | 'nothingPlaying'
   | 'nothingToPlay'
+  /** The current song has no album or artist among the device's music. */
+  | 'notInLibrary'
   | 'nothingToUndo'
   | 'noNextSong'
   /** The listener has switched voice off for Spotify. */
@@ -21,7 +23,7 @@ export type Control = Exclude<Command, { intent: 'play' }>;
 /** What came of a command. Core gives the facts; the interface words them. */
 export type Reply =
   | { kind: 'done'; command: Control }
-  | ({ kind: 'playing'; what: Target | PlayList['list'] } & PlayManner)
+  | ({ kind: 'playing'; what: Target | ListName } & PlayManner)
   | { kind: 'nowPlaying'; track: Track }
   | { kind: 'volume'; percent: number }
   | { kind: 'unsure'; options: Target[]; manner: PlayManner }

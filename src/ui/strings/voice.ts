@@ -80,6 +80,7 @@ const PROBLEMS: Record<VoiceProblem, [headline: string, advice?: string]> = {
   microphone: ['The microphone could not be used', 'Another app or a call may have it.'],
   nothingPlaying: ['Nothing is playing', 'Say “play some music”.'],
   nothingToPlay: ['There are no songs there yet'],
+  notInLibrary: ['That isn’t on this device'],
   nothingToUndo: ['Nothing to undo'],
   noNextSong: ['This is the last song'],
   spotifyIsOff: ['Voice is off for Spotify', 'Use the buttons, or turn it on in Settings.'],
@@ -156,7 +157,12 @@ export function voiceReplyText(reply: Reply): [headline: string, advice?: string
       return [doneText(reply.command)];
     case 'playing': {
       const { what, next, shuffle } = reply;
-      const lists = { favorites: 'your favorites', songs: 'all songs' };
+      const lists = {
+        favorites: 'your favorites',
+        songs: 'all songs',
+        mostPlayed: 'your most played songs',
+        recentlyAdded: 'your newest songs',
+      };
       const name = typeof what === 'string' ? lists[what] : targetName(what);
       return [next ? `Up next: ${name}` : `${shuffle ? 'Shuffling' : 'Playing'} ${name}`];
     }

@@ -5,7 +5,7 @@ import { parse } from './parse';
 const TOPICS = {
   play: ['play', 'find', 'whatsPlaying'],
   control: ['pause', 'resume', 'next', 'previous', 'startOver', 'seek', 'shuffle', 'repeat'],
-  sound: ['volumeUp', 'volumeDown', 'mute', 'unmute', 'speed'],
+  sound: ['volumeUp', 'volumeDown', 'setVolume', 'mute', 'unmute', 'speed'],
   collect: ['favorite', 'addToPlaylist'],
   more: ['sleep', 'show', 'undo', 'cancel'],
 } satisfies Record<string, Intent[]>;

@@ -12,6 +12,15 @@ test.each([
   ['en', 'skip ahead thirty seconds', { intent: 'seek', byMs: 30_000 }],
   ['en', 'stop in twenty minutes', { intent: 'sleep', after: 20 }],
   ['en', 'find blue', { intent: 'find', query: 'blue' }],
+  ['en', 'what is this', { intent: 'whatsPlaying' }],
+  ['en', 'set the volume to fifty-five percent', { intent: 'setVolume', toPercent: 55 }],
+  ['en', 'volume 5%', { intent: 'setVolume', toPercent: 5 }],
+  ['en', 'volume five', { intent: 'setVolume', toPercent: 50 }],
+  ['en', 'turn it down to 30', { intent: 'volumeDown', toPercent: 30 }],
+  ['en', 'max volume', { intent: 'volumeUp', toPercent: 100 }],
+  ['en', 'volume zero', { intent: 'mute' }],
+  ['en', 'play the rest of this album', { intent: 'play', list: 'thisAlbum' }],
+  ['en', 'more from this band', { intent: 'play', list: 'thisArtist' }],
   ['es-ES', 'sube el volumen', { intent: 'volumeUp' }],
   ['fr-FR', 'chanson suivante', { intent: 'next' }],
   ['de-DE', 'nächstes Lied', { intent: 'next' }],
@@ -21,9 +30,12 @@ test.each([
   expect(parse([said], language)).toMatchObject({ command, tentative: false });
 });
 
-test('"turn down the lights" is no command', () => {
-  expect(parse(['turn down the lights'], 'en').tentative).toBe(true);
-});
+test.each(['turn down the lights', 'turn up the heating to 20', 'what is this week like'])(
+  '"%s" is no command',
+  (said) => {
+    expect(parse([said], 'en').tentative).toBe(true);
+  },
+);
 
 test('the manual lists every example', () => {
   const manual = readFileSync(require.resolve('../../../../docs/voice.md'), 'utf8');

@@ -1,5 +1,6 @@
 import { UNKNOWN, type Command } from '../../command';
 import type { Rule } from '../grammar';
+import { loudness } from './loudness';
 import { readDurationMs, readNumber } from './quantities';
 
 const DEFAULT_SKIP_MS = 15_000;
@@ -200,7 +201,7 @@ const questions: Rule[] = [
     means: { intent: 'whatsPlaying' },
   },
   {
-    say: "^(now playing|current <song>|<song> (name|title)|who is this|who's this|(what is|what's) this [one] called)",
+    say: "^(now playing|current <song>|<song> (name|title)|who is this|who's this|(what is|what's) this ([one] called|$))",
     means: { intent: 'whatsPlaying' },
   },
 ];
@@ -270,79 +271,6 @@ const pausing: Rule[] = [
     say: 'stop | halt | (turn|switch|shut) [<this>] off | (kill|cut|end|no more) [the] music | music off',
     means: { intent: 'pause' },
     example: 'Stop',
-  },
-];
-
-const UP: Command = { intent: 'volumeUp' };
-const DOWN: Command = { intent: 'volumeDown' };
-const MUTE: Command = { intent: 'mute' };
-
-const loudness: Rule[] = [
-  {
-    say: 'unmute | un mute | mute off | (off|stop|disable|cancel) [the] (mute|muting)',
-    means: { intent: 'unmute' },
-    amidAnyWords: true,
-    example: 'Unmute',
-  },
-  {
-    say: '(sound|volume|audio) [back] on $ | (turn on|restore|bring back) [the] (sound|volume|audio)',
-    means: { intent: 'unmute' },
-  },
-  { say: 'mute | muted | muting', means: MUTE, amidAnyWords: true, example: 'Mute' },
-  {
-    say: [
-      '<sound>',
-      'off | zero | 0 | silence | silent | shut | kill | cut | disable | no <sound>',
-    ],
-    means: MUTE,
-    amidAnyWords: true,
-  },
-  {
-    say: '(silence|silent|hush|shush|shut up|(be|keep|stay) quiet|^quiet [<thanks>] $|stop (talking|speaking)|no [more] noise) [for <duration>] [until *  $]',
-    means: MUTE,
-  },
-  {
-    say: '(too|so) (loud|noisy) | <sound> * (too|very|is) (high|loud)',
-    means: DOWN,
-    amidAnyWords: true,
-  },
-  { say: '<sound> * (too|very|is) (low|quiet|soft)', means: UP, amidAnyWords: true },
-  {
-    say: "too (quiet|soft|low) | (can't|cannot|can not|barely|hardly) hear [anything] | speak up | not loud enough",
-    means: UP,
-  },
-  {
-    say: 'quieter | softer | less loud | (speak|talk) * (softly|quietly|lower)',
-    means: DOWN,
-    amidAnyWords: true,
-  },
-  { say: 'louder | loudly', means: UP, amidAnyWords: true },
-  {
-    say: ['<sound>', 'down | decrease | lower | reduce'],
-    means: DOWN,
-    amidAnyWords: true,
-    example: 'Volume down',
-  },
-  { say: ['<sound>', '<up>'], means: UP, amidAnyWords: true, example: 'Volume up' },
-  { say: ['<sound>', '<down>'], means: DOWN, amidAnyWords: true },
-  {
-    say: '<turn> (up * (<song>|music) | (this|the|my) (<song>|music) up) | (increase|raise) [the] music',
-    means: UP,
-    amidAnyWords: true,
-  },
-  {
-    say: '<turn> (down * (<song>|music) | (this|the|my) (<song>|music) down) | (lower|reduce|decrease) [the] music',
-    means: DOWN,
-    amidAnyWords: true,
-  },
-  {
-    say: '<turn> [<this>] [way] up [a notch|more|higher] | crank it | (make|turn) it (loud|higher) | music up',
-    means: UP,
-    example: 'Turn it up',
-  },
-  {
-    say: '(<turn>|keep|quiet) [<this>] [way] down [a notch|more|lower] | (lower|reduce) it | music down',
-    means: DOWN,
   },
 ];
 

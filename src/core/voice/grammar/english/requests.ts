@@ -52,6 +52,26 @@ export const requests: Rule[] = [
     means: ANYTHING,
     example: 'Play some music',
   },
+  {
+    say: '^<start> [(the rest|all|more) (of|from)] (this|the current|the whole) album [<thanks>] $',
+    means: { intent: 'play', list: 'thisAlbum' },
+    example: 'Play this album',
+  },
+  {
+    say: '^[<start>] ([more|<songs>|more <songs>] [by|from|of] this (artist|band|singer|group) | more (by|from) them) [<thanks>] $',
+    means: { intent: 'play', list: 'thisArtist' },
+    example: 'Play more by this artist',
+  },
+  {
+    say: '^<start> [my|the] (most (played|listened to) [<songs>] | most-played [<songs>]) [<thanks>] $ | ^<start> my top <songs> $',
+    means: { intent: 'play', list: 'mostPlayed' },
+    example: 'Play my most played songs',
+  },
+  {
+    say: '^<start> ([my|the] (recently|newly|last) added [<songs>] | my (newest|new) <songs>) [<thanks>] $',
+    means: { intent: 'play', list: 'recentlyAdded' },
+    example: 'Play recently added',
+  },
   { say: '^<play> {} $', means: playName, example: 'Play Harbor Lights' },
   { say: '^<hear> * <otherSubject> * $', means: UNKNOWN },
   { say: '^<hear> (about|what|how|from|if|more about|your) * $', means: UNKNOWN },

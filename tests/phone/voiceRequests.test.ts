@@ -1,0 +1,51 @@
+import { speechModel } from './models/expo-speech';
+import { heard, speak, startHeadless } from './support/headless';
+import { PHONE_SONGS, putMusic } from './support/music';
+import { phone } from './support/phone';
+import { volume } from './support/volumeHardware';
+
+async function start() {
+  const app = await startHeadless();
+  async function say(transcript: string) {
+    void app.voice.listen({ origin: 'button' });
+    await speak(transcript);
+    return speechModel.said.at(-1);
+  }
+  return { app, say };
+}
+
+test('"this album" and "this artist" are those of the current song', async () => {
+  const { app, say } = await start();
+  expect(await say('play this album')).toBe('Nothing is playing');
+  await say('play low water');
+  expect(await say('play this album')).toBe('Playing the album Tides');
+  expect([heard(), app.state().context!.type]).toEqual([['First Ferry'], 'album']);
+  expect(await say('play more by this artist')).toBe('Playing The Paper Lanterns');
+  expect(app.state().context!.type).toBe('artist');
+});
+
+test('"most played" goes by what was heard, and "recently added" by the latest scan', async () => {
+  const { app, say } = await start();
+  expect(await say('play my most played songs')).toBe('There are no songs there yet');
+  for (const track of [5, 7, 7]) {
+    await app.playTrack(track);
+    await phone.advance(12_000);
+  }
+  await say('play my most played songs');
+  await say('next song');
+  expect(heard()).toEqual(['Seven Bridges']);
+
+  putMusic(PHONE_SONGS.filter(({ title }) => title === 'Blue Hour'));
+  await Promise.all([app.scanner.rescan(), phone.advance(2000)]);
+  await say('play recently added');
+  expect(app.state().track!.title).toBe('Blue Hour');
+});
+
+test('a named level is set, and "undo" goes back', async () => {
+  const { say } = await start();
+  const before = volume.step;
+  await say('set the volume to 80 percent');
+  expect(volume.step / volume.maxStep).toBeCloseTo(0.8);
+  await say('undo');
+  expect(Math.round(volume.step)).toBe(before);
+});
