@@ -41,6 +41,14 @@ test('"most played" goes by what was heard, and "recently added" by the latest s
   expect(app.state().track!.title).toBe('Blue Hour');
 });
 
+test.each(['the paper lanterns low water', 'paper lanterns low water'])(
+  'the artist may come first: "play %s"',
+  async (name) => {
+    const { say } = await start();
+    expect(await say(`play ${name}`)).toBe('Playing Low Water by The Paper Lanterns');
+  },
+);
+
 test('a named level is set, and "undo" goes back', async () => {
   const { say } = await start();
   const before = volume.step;

@@ -1,6 +1,7 @@
 import type { Match } from '../search/match';
 import type { Search } from '../search/search';
-import { isPlayName, UNKNOWN, type Command } from './command';
+import { titleByArtist } from './artistFirst';
+import { isPlayName, UNKNOWN, type Command, type PlayName } from './command';
 import { parse } from './grammar/parse';
 
 export interface Understanding {
@@ -12,7 +13,7 @@ export interface Understanding {
 }
 
 interface Context {
-  search: Pick<Search, 'match'>;
+  search: Pick<Search, 'match' | 'find'>;
   /** A BCP 47 tag. */
   language: string;
 }
@@ -40,11 +41,18 @@ export async function understand(
   }
   if (!isPlayName(command)) return { command, match: null, isClear };
 
-  const { phrases, only, garbled } = command;
-  const match = await search.match(phrases, { only, garbled });
+  const match = await matchName(search, command);
   if (whole && strength(whole) > strength(match)) return asTitle;
-  const isBorneOut = phrases.length > 0 ? match.verdict === 'sure' : match.verdict !== 'none';
+  const isBorneOut =
+    command.phrases.length > 0 ? match.verdict === 'sure' : match.verdict !== 'none';
   return tentative && !isBorneOut ? NOT_UNDERSTOOD : { command, match, isClear };
+}
+
+async function matchName(search: Context['search'], { phrases, only, garbled }: PlayName) {
+  const match = await search.match(phrases, { only, garbled });
+  if (isExact(match) || only || !phrases[0]) return match;
+  const reworded = await titleByArtist(search, phrases[0]);
+  return reworded ? search.match([reworded]) : match;
 }
 
 const isExact = (match: Match) => match.verdict === 'sure' && match.exact;
