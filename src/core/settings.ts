@@ -25,7 +25,7 @@ export const settingsSchema = z.object({
 
 export type SettingValues = z.infer<typeof settingsSchema>;
 
-export const DEFAULT_SETTINGS: SettingValues = {
+const DEFAULT_SETTINGS: SettingValues = {
   onboarded: false,
   volumeShortcut: null,
   lockedPhoneVoice: false,

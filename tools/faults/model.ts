@@ -26,7 +26,7 @@ export interface Model {
   serial: number;
 }
 
-export const CARD = 'Card';
+const CARD = 'Card';
 export const TALKS = 'Talks';
 export const FOLDERS = ['Music/A', 'Music/B', 'Música/夜', `${CARD}/A`, `${CARD}/C`, TALKS];
 

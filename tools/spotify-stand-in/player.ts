@@ -21,7 +21,7 @@ export const ENDINGS = [
   'deviceGone',
 ] as const;
 
-export const AUTOPLAY_SONG = song('Chosen by Autoplay', { durationMs: 36_000_000 });
+const AUTOPLAY_SONG = song('Chosen by Autoplay', { durationMs: 36_000_000 });
 
 /** Spotify's app on the listener's devices. It moves on whenever it is looked at. */
 export class Player {

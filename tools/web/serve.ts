@@ -11,7 +11,7 @@ export interface AppServer {
   close(): Promise<void>;
 }
 
-export class PortTaken extends Error {
+class PortTaken extends Error {
   constructor(port: number) {
     super(
       `Port ${port} is taken. If the player is already running, open http://127.0.0.1:${port}.\n` +

@@ -1,11 +1,19 @@
 import { createHash, randomBytes } from 'node:crypto';
 import type { SpotifyStandIn } from '../../../../tools/spotify-stand-in/standIn';
 import { settle, type TestClock } from '../../testing/testClock';
-import type { SpotifyPlatform } from '../spotifyPlatform';
-import { memorySecrets } from './unlinkedPlatform';
+import type { SecretStore, SpotifyPlatform } from '../spotifyPlatform';
 
 const REDIRECT_URI = 'voicemusic://spotify-callback';
 const STEP_MS = 100;
+
+function memorySecrets(): SecretStore {
+  let stored: string | null = null;
+  return {
+    read: async () => stored,
+    write: async (secret) => void (stored = secret),
+    erase: async () => void (stored = null),
+  };
+}
 
 /** A phone whose listener agrees on the stand-in's consent page. */
 export function standInPlatform({ origin, accounts }: SpotifyStandIn): SpotifyPlatform {
