@@ -31,3 +31,19 @@ export async function say(app: BrowserApp, ...transcripts: string[]) {
 }
 
 export const secondsOf = async (app: BrowserApp) => (await app.sounding())[0]?.seconds;
+
+/** The titles in the playlist or queue that is open, from the top. */
+export const songOrder = (app: BrowserApp) =>
+  app
+    .button(/^Move (?!up$|down$)/)
+    .evaluateAll((grips) => grips.map((grip) => grip.ariaLabel!.slice(5)));
+
+/** Imports `lines` as the M3U playlist `name`. */
+export async function importPlaylist(app: BrowserApp, name: string, lines: string[]) {
+  await tab(app, 'Library');
+  await tab(app, 'Playlists');
+  const chooser = app.page.waitForEvent('filechooser');
+  await app.button('Import M3U').click();
+  const buffer = Buffer.from(lines.join('\n'));
+  await (await chooser).setFiles({ name: `${name}.m3u`, mimeType: 'audio/x-mpegurl', buffer });
+}

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { DialRing } from './DialRing';
 import { Icon } from './Icon';
 import { Text } from './Text';
+import { useIsShort } from './theme';
 import { space } from './tokens';
 
 interface Props {
@@ -15,11 +16,14 @@ interface Props {
 }
 
 export function EmptyState({ icon, title, message, children }: Props) {
+  const short = useIsShort();
   return (
     <View style={styles.state}>
-      <DialRing size={96}>
-        <Icon icon={icon} size={32} tone="accent" />
-      </DialRing>
+      {!short && (
+        <DialRing size={96}>
+          <Icon icon={icon} size={32} tone="accent" />
+        </DialRing>
+      )}
       <View style={styles.words}>
         <Text variant="heading" centered>
           {title}

@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import { use, useEffect, useState, type ReactNode } from 'react';
 import {
   Animated,
   Easing,
@@ -13,24 +13,38 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AboveAll } from './AboveAll';
+import { useFocusReturn } from './focus';
+import { PageShownContext } from './pageShown';
 import { useColors } from './theme';
 import { ToastHost } from './ToastHost';
-import { radius, space } from './tokens';
+import { radius, size, space } from './tokens';
 
 interface Props {
   label: string;
   placement: 'bottom' | 'center';
   onClose: () => void;
+  /** How far a finger has pulled the panel down. */
+  pull?: Animated.Value;
+  /** For a panel that is a long list. Otherwise toasts show above it, clear of its buttons. */
+  toastsBelow?: boolean;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
 /** A panel above a dimmed page. It traps focus, avoids the keyboard, and closes on Back or Escape. */
-export function Overlay({ label, placement, onClose, style, children }: Props) {
+export function Overlay(props: Props) {
+  const { label, placement, onClose, pull, toastsBelow, style, children } = props;
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const atBottom = placement === 'bottom';
   const rise = useRise(atBottom ? 96 : 16);
+  const translateY = pull ? Animated.add(rise, pull) : rise;
+  const isPageShown = use(PageShownContext);
+  useEffect(() => {
+    // The browser's Back, or a spoken command, has left the page that it belongs to.
+    if (!isPageShown) onClose();
+  }, [isPageShown, onClose]);
+  useFocusReturn();
   return (
     <AboveAll label={label} onClose={onClose}>
       {/* On Android a modal is a window of its own, which gestures need a root in. */}
@@ -49,7 +63,7 @@ export function Overlay({ label, placement, onClose, style, children }: Props) {
             onAccessibilityEscape={onClose}
             style={[
               styles.panel,
-              { backgroundColor: colors.raised, transform: [{ translateY: rise }] },
+              { backgroundColor: colors.raised, transform: [{ translateY }] },
               atBottom ? { paddingBottom: insets.bottom } : styles.floating,
               style,
             ]}
@@ -57,7 +71,11 @@ export function Overlay({ label, placement, onClose, style, children }: Props) {
             {children}
           </Animated.View>
         </KeyboardAvoidingView>
-        <ToastHost bottom={insets.bottom + space.lg} />
+        {toastsBelow ? (
+          <ToastHost bottom={insets.bottom + space.lg} />
+        ) : (
+          <ToastHost top={insets.top + space.xs} />
+        )}
       </GestureHandlerRootView>
     </AboveAll>
   );
@@ -85,7 +103,8 @@ const styles = StyleSheet.create({
     flex: 1,
     alignItems: 'center',
     justifyContent: 'flex-end',
-    paddingTop: space.xl,
+    // Room for a toast.
+    paddingTop: size.target + space.sm,
     pointerEvents: 'box-none',
   },
   centered: { justifyContent: 'center', paddingHorizontal: space.margin },

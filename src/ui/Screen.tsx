@@ -40,7 +40,7 @@ export function Screen({ title, onBack, actions, scroll, centered, children }: P
     >
       <View style={styles.bar}>
         {onBack && <IconButton icon={ArrowLeft} label={strings.common.back} onPress={onBack} />}
-        <View style={[styles.fill, !onBack && styles.firstInBar]}>
+        <View style={[styles.title, !onBack && styles.firstInBar]}>
           {title !== undefined && (
             <Text
               variant={onBack ? 'title' : 'pageTitle'}
@@ -81,6 +81,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     paddingHorizontal: space.sm,
   },
+  title: { flex: 1, paddingRight: space.md },
   firstInBar: { paddingLeft: space.md },
   centered: { alignSelf: 'center' },
   column: { flexGrow: 1, width: '100%', maxWidth: size.column },

@@ -1,35 +1,39 @@
-import { useState, type ReactNode } from 'react';
-import { Animated, PanResponder } from 'react-native';
+import ListX from 'lucide-react-native/icons/list-x';
+import type { ReactNode } from 'react';
+import { Animated, StyleSheet, View } from 'react-native';
+import { Icon } from './Icon';
+import { useColors } from './theme';
+import { space } from './tokens';
+import { useSwipe } from './useSwipe';
 
-const STARTS_AT = 16;
-const REMOVES_AT = 110;
-
+/** A row that is removed by a swipe to either side. A red band follows it in. */
 export function SwipeAway({ onSwiped, children }: { onSwiped: () => void; children: ReactNode }) {
-  const [offset] = useState(() => new Animated.Value(0));
-  // A responder keeps the state of its gesture, so it must outlive a redraw in mid-swipe.
-  const [responder] = useState(() =>
-    PanResponder.create({
-      onMoveShouldSetPanResponderCapture: (_, { dx, dy }) =>
-        Math.abs(dx) > STARTS_AT && Math.abs(dx) > 2 * Math.abs(dy),
-      onPanResponderTerminationRequest: () => false,
-      onPanResponderMove: (_, { dx }) => offset.setValue(dx),
-      onPanResponderTerminate: () => offset.setValue(0),
-      onPanResponderRelease: (_, { dx }) => {
-        offset.setValue(0);
-        if (Math.abs(dx) > REMOVES_AT) onSwiped();
-      },
-    }),
-  );
-  const opacity = offset.interpolate({
-    inputRange: [-2 * REMOVES_AT, 0, 2 * REMOVES_AT],
-    outputRange: [0, 1, 0],
-  });
+  const { danger } = useColors();
+  const { offset, handlers } = useSwipe({ left: onSwiped, right: onSwiped });
   return (
-    <Animated.View
-      {...responder.panHandlers}
-      style={{ opacity, transform: [{ translateX: offset }] }}
-    >
-      {children}
-    </Animated.View>
+    <View {...handlers} style={styles.frame}>
+      <Animated.View style={{ transform: [{ translateX: offset.x }] }}>
+        {children}
+        {[styles.before, styles.after].map((side, index) => (
+          <View key={index} aria-hidden style={[styles.band, side, { backgroundColor: danger }]}>
+            <Icon icon={ListX} tone="background" />
+          </View>
+        ))}
+      </Animated.View>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  frame: { overflow: 'hidden' },
+  band: {
+    position: 'absolute',
+    width: '100%',
+    height: '100%',
+    justifyContent: 'center',
+    paddingHorizontal: space.xl,
+  },
+  // A little further out than the row's edge, so that rounding shows no red line at rest.
+  before: { right: '101%', alignItems: 'flex-end' },
+  after: { left: '101%' },
+});

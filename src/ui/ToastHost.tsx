@@ -11,8 +11,8 @@ const SHORTEST_MS = 4000;
 const WITH_ACTION_MS = 8000;
 const READING_MS_PER_LETTER = 70;
 
-/** Shows toasts `bottom` above the lower edge of its parent. */
-export function ToastHost({ bottom }: { bottom: number }) {
+/** Shows toasts at a distance from one edge of its parent. */
+export function ToastHost(edge: { top: number } | { bottom: number }) {
   const host = useId();
   useEffect(() => registerToastHost(host), [host]);
   const toasts = useStore(toastStore, (state) =>
@@ -20,7 +20,7 @@ export function ToastHost({ bottom }: { bottom: number }) {
   );
   const inverse = useColors() === palettes.dark ? palettes.light : palettes.dark;
   return (
-    <View role="status" aria-live="polite" style={[styles.host, { bottom }]}>
+    <View role="status" aria-live="polite" style={[styles.host, edge]}>
       <PaletteContext value={inverse}>
         {toasts?.map((toast) => (
           <ToastCard key={toast.id} {...toast} />
@@ -47,7 +47,7 @@ function ToastCard({ id, text, action }: Toast & { id: number }) {
   return (
     <View style={[styles.card, { backgroundColor: colors.raised }]}>
       <View style={styles.words}>
-        <Text variant="detail" numberOfLines={5}>
+        <Text variant="detail" numberOfLines={5} style={styles.sentence}>
           {text}
         </Text>
       </View>
@@ -84,5 +84,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.md,
     pointerEvents: 'box-none',
   },
+  // A right-to-left name at its start must not turn the sentence round.
+  sentence: { writingDirection: 'ltr' },
   words: { flexShrink: 1, maxWidth: 480, padding: space.md, pointerEvents: 'none' },
 });

@@ -10,5 +10,11 @@ export function useColors(): Palette {
 
 export function useIsWide(): boolean {
   const { width, height } = useWindowDimensions();
-  return width >= size.wideWindow && height >= size.wideWindow / 2;
+  return width >= size.wideWindow && height >= size.shortWindow;
+}
+
+/** A phone on its side. */
+export function useIsShort(): boolean {
+  const { width, height } = useWindowDimensions();
+  return height < size.shortWindow && width > height * 1.5;
 }

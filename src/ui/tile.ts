@@ -7,8 +7,9 @@ export function tileFor(name: string): (typeof tiles)[number] {
   return tiles[hash % tiles.length] ?? tiles[0];
 }
 
-/** The first letter or digit of the first two words, in any script. */
+/** The first letter or digit of the first two words. Scripts without capitals have no initials, and give one. */
 export function initialsOf(name: string): string {
   const firsts = name.split(/\s+/).flatMap((word) => word.match(/[\p{L}\p{N}]/u) ?? []);
-  return firsts.slice(0, 2).join('').toUpperCase() || '♪';
+  const count = /\p{Lo}/u.test(firsts[0] ?? '') ? 1 : 2;
+  return firsts.slice(0, count).join('').toUpperCase() || '♪';
 }

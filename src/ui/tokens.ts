@@ -92,6 +92,9 @@ export const size = {
   column: 680,
   /** Windows at least this wide get the side rail. */
   wideWindow: 840,
+  /** Shorter windows get tighter layouts. */
+  tallWindow: 720,
+  shortWindow: 480,
 } as const;
 
 export const typeScale = {

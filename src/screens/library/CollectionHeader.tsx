@@ -10,7 +10,7 @@ import { DialRing } from '../../ui/DialRing';
 import { strings } from '../../ui/strings';
 import { Text } from '../../ui/Text';
 import { useIsWide } from '../../ui/theme';
-import { space } from '../../ui/tokens';
+import { size, space } from '../../ui/tokens';
 import { useApp } from '../appContext';
 
 export interface CollectionHeaderProps {
@@ -22,85 +22,86 @@ export interface CollectionHeaderProps {
   /** Shown in place of initials when there is no artwork. */
   icon?: LucideIcon;
   context: PlaybackContext;
-  /** There is nothing to play. */
-  disabled?: boolean;
   /** Between the title and the subtitle. */
   byline?: ReactNode;
 }
 
 const LARGEST_COVER = 232;
+const COMPACT_COVER = 112;
+const LONG_TITLE = 24;
 
 /** The top of a collection's page, with Play all and Shuffle. */
 export function CollectionHeader(props: CollectionHeaderProps) {
-  const { kind, title, subtitle, artwork, icon, context, disabled } = props;
+  const { kind, title, subtitle, artwork, icon, context } = props;
   const { actions, notices } = useApp();
-  const { width, height } = useWindowDimensions();
-  const beside = useIsWide() || width > height;
-  const size = Math.round(Math.min(LARGEST_COVER, height * (beside ? 0.28 : 0.24)));
+  const { height } = useWindowDimensions();
+  const wide = useIsWide();
+  // Above the title, the cover would leave a short phone no room for the first songs.
+  const compact = !wide && height < size.tallWindow;
+  const centered = !wide && !compact;
+  const side = compact ? COMPACT_COVER : Math.round(Math.min(LARGEST_COVER, height * 0.26));
   const play = (shuffle: boolean) => notices.watch(actions.playCollection(context, { shuffle }));
 
+  const buttons = (
+    <View style={[styles.buttons, wide && styles.buttonsBeside]}>
+      <Button
+        kind="primary"
+        icon={Play}
+        filledIcon
+        label={strings.common.playAll}
+        onPress={() => play(false)}
+        style={styles.button}
+      />
+      <Button
+        icon={Shuffle}
+        label={strings.common.shuffle}
+        onPress={() => play(true)}
+        style={styles.button}
+      />
+    </View>
+  );
+
   return (
-    <View style={[styles.header, beside && styles.beside]}>
-      {context.type === 'artist' ? (
-        <DialRing size={size}>
-          <Cover round artwork={artwork} name={title} size={size - space.xxl} />
-        </DialRing>
-      ) : (
-        <Cover artwork={artwork} name={title} icon={icon} size={size} />
-      )}
-      <View style={beside ? styles.wordsBeside : styles.wordsBelow}>
-        <Text
-          variant={beside ? 'pageTitle' : 'title'}
-          heading={1}
-          centered={!beside}
-          numberOfLines={3}
-        >
-          {title}
-        </Text>
-        {props.byline}
-        <Text variant="detail" tone="secondary" centered={!beside}>
-          {`${kind} · ${subtitle}`}
-        </Text>
-        <View style={styles.buttons}>
-          <Button
-            kind="primary"
-            icon={Play}
-            filledIcon
-            label={strings.common.playAll}
-            disabled={disabled}
-            onPress={() => play(false)}
-            style={styles.button}
-          />
-          <Button
-            icon={Shuffle}
-            label={strings.common.shuffle}
-            disabled={disabled}
-            onPress={() => play(true)}
-            style={styles.button}
-          />
+    <View style={styles.header}>
+      <View style={[styles.top, !centered && styles.beside, wide && styles.wide]}>
+        {context.type === 'artist' ? (
+          <DialRing size={side}>
+            <Cover round artwork={artwork} name={title} size={Math.round(side * 0.78)} />
+          </DialRing>
+        ) : (
+          <Cover artwork={artwork} name={title} icon={icon} size={side} />
+        )}
+        <View style={centered ? styles.wordsBelow : styles.wordsBeside}>
+          <Text
+            variant={
+              wide ? 'pageTitle' : compact && title.length > LONG_TITLE ? 'heading' : 'title'
+            }
+            heading={1}
+            centered={centered}
+            numberOfLines={3}
+          >
+            {title}
+          </Text>
+          {props.byline}
+          <Text variant="detail" tone="secondary" centered={centered}>
+            {`${kind} · ${subtitle}`}
+          </Text>
+          {wide && buttons}
         </View>
       </View>
+      {!wide && buttons}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  header: {
-    alignItems: 'center',
-    gap: space.lg,
-    paddingHorizontal: space.margin,
-    paddingBottom: space.lg,
-  },
-  beside: { flexDirection: 'row', alignItems: 'flex-end', gap: space.xxl },
+  header: { paddingHorizontal: space.margin, paddingBottom: space.lg },
+  top: { alignItems: 'center', gap: space.lg },
+  beside: { flexDirection: 'row' },
+  wide: { alignItems: 'flex-end', gap: space.xxl },
   wordsBelow: { alignSelf: 'stretch', alignItems: 'center' },
   wordsBeside: { flex: 1, alignItems: 'flex-start' },
-  buttons: {
-    width: '100%',
-    maxWidth: 360,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    gap: space.md,
-    marginTop: space.lg,
-  },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md, marginTop: space.lg },
+  buttonsBeside: { width: '100%', maxWidth: 360 },
   button: { flexGrow: 1, minWidth: 140 },
 });

@@ -28,7 +28,7 @@ export function LibraryScreen({ route, navigation }: BottomTabScreenProps<TabRou
   const lists = useLibraryLists();
   const rows = useRef<RowsHandle>(null);
   const { rescan } = useMusicAccess();
-  const source = segment === 'playlists' ? undefined : lists[segment];
+  const source = lists[segment];
   const shared = { onRefresh: rescan, quickScroller: true };
 
   return (
@@ -36,7 +36,7 @@ export function LibraryScreen({ route, navigation }: BottomTabScreenProps<TabRou
       title={strings.pages.Library}
       actions={
         <>
-          {source && <JumpButton source={source} onJump={(index) => rows.current?.jumpTo(index)} />}
+          <JumpButton source={source} onJump={(index) => rows.current?.jumpTo(index)} />
           <SortButton list={segment} />
           <RescanButton onPress={rescan} />
         </>
@@ -46,7 +46,7 @@ export function LibraryScreen({ route, navigation }: BottomTabScreenProps<TabRou
       <AccessBanner />
       <ScanProgress />
       {/* Another order starts again from the top. */}
-      <Fragment key={source?.key.join()}>
+      <Fragment key={source.key.join()}>
         {segment === 'songs' && <SongsSegment {...shared} ref={rows} source={lists.songs} />}
         {segment === 'albums' && <AlbumsSegment {...shared} ref={rows} source={lists.albums} />}
         {segment === 'artists' && <ArtistsSegment {...shared} ref={rows} source={lists.artists} />}
@@ -54,7 +54,9 @@ export function LibraryScreen({ route, navigation }: BottomTabScreenProps<TabRou
         {segment === 'favorites' && (
           <FavoritesSegment {...shared} ref={rows} source={lists.favorites} />
         )}
-        {segment === 'playlists' && <PlaylistsSegment />}
+        {segment === 'playlists' && (
+          <PlaylistsSegment {...shared} ref={rows} source={lists.playlists} />
+        )}
       </Fragment>
     </Screen>
   );

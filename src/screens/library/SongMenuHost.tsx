@@ -1,3 +1,4 @@
+import { NavigationContainerRefContext } from '@react-navigation/native';
 import Disc3 from 'lucide-react-native/icons/disc-3';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import Heart from 'lucide-react-native/icons/heart';
@@ -6,12 +7,13 @@ import ListEnd from 'lucide-react-native/icons/list-end';
 import ListPlus from 'lucide-react-native/icons/list-plus';
 import ListStart from 'lucide-react-native/icons/list-start';
 import UserRound from 'lucide-react-native/icons/user-round';
-import { useState, type ReactNode } from 'react';
+import { use, useEffect, useState, type ReactNode } from 'react';
 import type { Track } from '../../core/library/track';
 import { Cover } from '../../ui/Cover';
 import { ActionRow } from '../../ui/OptionRow';
 import { Sheet } from '../../ui/Sheet';
 import { strings } from '../../ui/strings';
+import { showToast } from '../../ui/toasts';
 import { useApp } from '../appContext';
 import { AddToPlaylistSheet } from '../playlists/AddToPlaylistSheet';
 import { useGo } from '../shell/useGo';
@@ -27,6 +29,9 @@ interface Request {
 export function SongMenuHost({ children }: { children: ReactNode }) {
   const [request, setRequest] = useState<Request | null>(null);
   const open: OpenSongMenu = (track, extraEntries = []) => setRequest({ track, extraEntries });
+  const navigation = use(NavigationContainerRefContext);
+  // It must not be left standing over another page.
+  useEffect(() => navigation?.addListener('state', () => setRequest(null)), [navigation]);
   return (
     <SongMenuContext value={open}>
       {children}
@@ -44,24 +49,31 @@ function SongMenu({ track, extraEntries, onClose }: Request & { onClose: () => v
     favorites.has(id),
   );
 
-  if (addingToPlaylist) return <AddToPlaylistSheet trackIds={[id]} onClose={onClose} />;
+  if (addingToPlaylist)
+    return <AddToPlaylistSheet trackIds={[id]} subtitle={track.title} onClose={onClose} />;
 
   const words = strings.songMenu;
+  // These change nothing that is in view, so each says that it is done.
+  const confirm = (work: Promise<unknown>, text: string) =>
+    notices.watch(work.then(() => showToast({ text })));
   const entries: (MenuEntry | false)[] = [
     {
       icon: isFavorite ? HeartOff : Heart,
       title: isFavorite ? words.unfavorite : words.favorite,
-      onPress: () => notices.watch(favorites.set(id, !isFavorite)),
+      onPress: () =>
+        isFavorite
+          ? notices.watch(favorites.set(id, false))
+          : confirm(favorites.set(id, true), words.favorited),
     },
     track.playable && {
       icon: ListStart,
       title: words.playNext,
-      onPress: () => notices.watch(player.playNext([id])),
+      onPress: () => confirm(player.playNext([id]), words.playsNext),
     },
     track.playable && {
       icon: ListEnd,
       title: words.enqueue,
-      onPress: () => notices.watch(player.enqueue([id])),
+      onPress: () => confirm(player.enqueue([id]), words.enqueued),
     },
     albumId !== null && {
       icon: Disc3,

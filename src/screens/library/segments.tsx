@@ -17,7 +17,10 @@ import { ListSummary } from './ListSummary';
 import { NoMusic } from './NoMusic';
 import { SongList } from './SongList';
 
-type Props<Item> = Pick<PagedRowsProps<Item>, 'source' | 'onRefresh' | 'quickScroller' | 'ref'>;
+export type SegmentProps<Item> = Pick<
+  PagedRowsProps<Item>,
+  'source' | 'onRefresh' | 'quickScroller' | 'ref'
+>;
 
 const CARD_WIDTH = 184;
 const MOST_COLUMNS = 8;
@@ -33,7 +36,7 @@ function useCards(): (width: number) => Grid {
   };
 }
 
-export function SongsSegment(props: Props<Track>) {
+export function SongsSegment(props: SegmentProps<Track>) {
   return (
     <SongList
       {...props}
@@ -44,7 +47,7 @@ export function SongsSegment(props: Props<Track>) {
   );
 }
 
-export function FavoritesSegment(props: Props<Track>) {
+export function FavoritesSegment(props: SegmentProps<Track>) {
   const go = useGo();
   const { noFavorites, noFavoritesHint, browseSongs } = strings.browse;
   return (
@@ -61,7 +64,7 @@ export function FavoritesSegment(props: Props<Track>) {
   );
 }
 
-export function AlbumsSegment(props: Props<Album>) {
+export function AlbumsSegment(props: SegmentProps<Album>) {
   const cards = useCards();
   return (
     <PagedRows
@@ -74,7 +77,7 @@ export function AlbumsSegment(props: Props<Album>) {
   );
 }
 
-export function ArtistsSegment(props: Props<Artist>) {
+export function ArtistsSegment(props: SegmentProps<Artist>) {
   const wide = useIsWide();
   const cards = useCards();
   const lineHeight = useRowHeight();
@@ -91,7 +94,7 @@ export function ArtistsSegment(props: Props<Artist>) {
   );
 }
 
-export function FoldersSegment(props: Props<Folder>) {
+export function FoldersSegment(props: SegmentProps<Folder>) {
   const columns = useIsWide() ? 2 : 1;
   const lineHeight = useRowHeight();
   return (

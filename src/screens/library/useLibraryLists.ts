@@ -7,7 +7,7 @@ import type { ListSource } from './list/listSource';
 
 /** The Library's paged lists, each in the order that was last chosen for it. */
 export function useLibraryLists() {
-  const { library, favorites, settings } = useApp();
+  const { library, favorites, playlists, settings } = useApp();
   const sortOrders = useStore(settings.store, (values) => values.sortOrders);
 
   function source<Item>(
@@ -26,5 +26,6 @@ export function useLibraryLists() {
     artists: source('artists', (sort) => library.artists(sort)),
     folders: source('folders', () => library.folders()),
     favorites: source('favorites', (sort) => favorites.list(sort), 'favorites'),
+    playlists: source('playlists', () => playlists.list(), 'playlists'),
   };
 }

@@ -1,12 +1,10 @@
+import AudioLines from 'lucide-react-native/icons/audio-lines';
 import Mic from 'lucide-react-native/icons/mic';
-import Radio from 'lucide-react-native/icons/radio';
 import { useState } from 'react';
-import { Button } from '../../ui/Button';
-import { EmptyState } from '../../ui/EmptyState';
-import { Screen } from '../../ui/Screen';
 import { strings } from '../../ui/strings';
 import { useApp } from '../appContext';
 import { ShortcutRows } from '../settings/ShortcutRows';
+import { Welcome } from './Welcome';
 
 const words = strings.onboarding;
 
@@ -20,30 +18,27 @@ export function OnboardingScreen() {
   const askForMusic = () =>
     scanner.kind === 'import' ? scanner.addMusic() : scanner.requestAccess();
 
-  return (
-    <Screen scroll centered title={strings.common.appName}>
-      {step === 'music' ? (
-        <EmptyState icon={Radio} title={words.music} message={words.musicDetail[scanner.kind]}>
-          <Button
-            kind="primary"
-            label={words.musicAction[scanner.kind]}
-            onPress={() => notices.watch(askForMusic().finally(leaveMusic))}
-          />
-          <Button label={words.skip} onPress={leaveMusic} />
-        </EmptyState>
-      ) : (
-        <>
-          <EmptyState icon={Mic} title={words.voice} message={words.voiceDetail}>
-            <Button
-              kind="primary"
-              label={words.voiceAction}
-              onPress={() => notices.watch(voice.requestPermission().finally(finish))}
-            />
-            <Button label={words.skip} onPress={finish} />
-          </EmptyState>
-          {shortcut.worksOnLockedPhone && <ShortcutRows />}
-        </>
-      )}
-    </Screen>
+  return step === 'music' ? (
+    <Welcome
+      icon={AudioLines}
+      share={voice.canListen ? 0.5 : 1}
+      title={words.music}
+      message={words.musicDetail[scanner.kind]}
+      action={words.musicAction[scanner.kind]}
+      onAccept={() => notices.watch(askForMusic().finally(leaveMusic))}
+      onSkip={leaveMusic}
+    />
+  ) : (
+    <Welcome
+      icon={Mic}
+      share={1}
+      title={words.voice}
+      message={words.voiceDetail}
+      action={words.voiceAction}
+      onAccept={() => notices.watch(voice.requestPermission().finally(finish))}
+      onSkip={finish}
+    >
+      {shortcut.worksOnLockedPhone && <ShortcutRows />}
+    </Welcome>
   );
 }

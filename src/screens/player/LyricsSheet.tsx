@@ -1,8 +1,10 @@
+import MicVocal from 'lucide-react-native/icons/mic-vocal';
 import { useEffect, useRef, type ComponentRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 import type { Track } from '../../core/library/track';
+import { EmptyState } from '../../ui/EmptyState';
 import { Sheet } from '../../ui/Sheet';
 import { strings } from '../../ui/strings';
 import { Text } from '../../ui/Text';
@@ -33,9 +35,11 @@ export function LyricsSheet({ track, onClose }: { track: Track; onClose: () => v
     <Sheet tall title={strings.player.lyrics} subtitle={track.title} onClose={onClose}>
       <ScrollView ref={scroller} tabIndex={0} contentContainerStyle={styles.content}>
         {!isPending && !data && (
-          <Text tone="secondary" style={styles.plain}>
-            {strings.player.noLyrics}
-          </Text>
+          <EmptyState
+            icon={MicVocal}
+            title={strings.player.noLyrics}
+            message={strings.player.noLyricsHint}
+          />
         )}
         {lines.map(({ text, atMs }, index) => (
           <View
@@ -64,7 +68,7 @@ export function LyricsSheet({ track, onClose }: { track: Track; onClose: () => v
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: space.sm, paddingBottom: space.listEnd },
+  content: { flexGrow: 1, paddingHorizontal: space.sm, paddingBottom: space.listEnd },
   plain: { paddingHorizontal: space.md },
   timed: {
     minHeight: size.target,

@@ -1,11 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { Cover } from '../../ui/Cover';
+import { formatTime } from '../../ui/format';
 import { ProgressBar } from '../../ui/ProgressBar';
 import { SpotifyMark } from '../../ui/SpotifyMark';
 import { strings } from '../../ui/strings';
 import { Text } from '../../ui/Text';
-import { useColors } from '../../ui/theme';
+import { useColors, useIsWide } from '../../ui/theme';
 import { radius, size, space } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
 import { useApp } from '../appContext';
@@ -17,10 +18,20 @@ function ProgressLine() {
   return <ProgressBar share={positionMs / durationMs} height={2} />;
 }
 
+function Times() {
+  const { positionMs, durationMs } = useStore(useApp().player.progress);
+  return (
+    <Text variant="detail" tone="secondary" tabular style={styles.times}>
+      {strings.player.position(formatTime(positionMs), formatTime(durationMs))}
+    </Text>
+  );
+}
+
 export function MiniPlayer() {
   const track = useStore(useApp().player.store, (state) => state.track);
   const colors = useColors();
   const go = useGo();
+  const wide = useIsWide();
   if (!track) return null;
   return (
     <View style={[styles.card, { backgroundColor: colors.raised, boxShadow: colors.shadow }]}>
@@ -40,6 +51,8 @@ export function MiniPlayer() {
         </View>
         {track.source === 'stream' && <SpotifyMark />}
       </Touchable>
+      {wide && <Times />}
+      {wide && <SkipButton to="previous" />}
       <PlayButton />
       <SkipButton to="next" />
       <View style={styles.progress}>
@@ -66,6 +79,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.md,
     borderRadius: radius.lg,
   },
+  times: { marginHorizontal: space.lg },
   words: { flex: 1 },
   progress: { position: 'absolute', left: space.margin, right: space.margin, bottom: 0 },
 });

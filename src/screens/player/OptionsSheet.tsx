@@ -1,15 +1,18 @@
 import dayjs from 'dayjs';
-import Car from 'lucide-react-native/icons/car';
+import Disc3 from 'lucide-react-native/icons/disc-3';
 import Gauge from 'lucide-react-native/icons/gauge';
-import MicVocal from 'lucide-react-native/icons/mic-vocal';
+import ListPlus from 'lucide-react-native/icons/list-plus';
 import Moon from 'lucide-react-native/icons/moon';
+import UserRound from 'lucide-react-native/icons/user-round';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
+import type { Track } from '../../core/library/track';
 import { ActionRow, ChoiceRow } from '../../ui/OptionRow';
 import { Sheet } from '../../ui/Sheet';
 import { strings } from '../../ui/strings';
 import { useApp } from '../appContext';
+import { AddToPlaylistSheet } from '../playlists/AddToPlaylistSheet';
 import { useGo } from '../shell/useGo';
 import { DeviceRow } from '../spotify/DeviceRow';
 
@@ -17,11 +20,13 @@ const SLEEP_MINUTES = [10, 20, 30, 45, 60, 90];
 const SPEEDS = [0.5, 0.75, 1, 1.25, 1.5, 1.75, 2];
 const words = strings.player;
 
-export function OptionsSheet({ onClose }: { onClose: () => void }) {
+export function OptionsSheet({ track, onClose }: { track: Track; onClose: () => void }) {
   const { notices, settings, sleepTimer } = useApp();
   const speed = useStore(settings.store, (values) => values.playbackSpeed);
   const { endsAt, atEndOfSong } = useStore(sleepTimer.store);
-  const [page, setPage] = useState<'options' | 'sleep' | 'speed'>('options');
+  const [page, setPage] = useState<'options' | 'sleep' | 'speed' | 'playlists'>('options');
+  // A song that ends while the menu is open must not put the next one in a playlist.
+  const [{ id, title, albumId, artistId, source }] = useState(track);
   const go = useGo();
   const closing = (action: () => void) => () => {
     onClose();
@@ -30,15 +35,37 @@ export function OptionsSheet({ onClose }: { onClose: () => void }) {
   const untimed = atEndOfSong ? words.endOfSong : words.sleepOff;
   const sleep = endsAt === null ? untimed : words.sleepUntil(dayjs(endsAt).format('HH:mm'));
 
+  if (page === 'playlists')
+    return <AddToPlaylistSheet trackIds={[id]} subtitle={title} onClose={onClose} />;
   return (
-    <Sheet title={words[page]} onClose={onClose}>
+    // Each page is a sheet of its own, so that the focus moves into it.
+    <Sheet
+      key={page}
+      title={words[page]}
+      subtitle={{ options: title, sleep, speed: undefined }[page]}
+      onClose={onClose}
+    >
       {page === 'options' && (
         <>
           <ActionRow
-            icon={MicVocal}
-            title={words.lyrics}
-            onPress={closing(() => go.player({ show: 'lyrics' }))}
+            icon={ListPlus}
+            title={strings.songMenu.addToPlaylist}
+            onPress={() => setPage('playlists')}
           />
+          {albumId !== null && (
+            <ActionRow
+              icon={Disc3}
+              title={strings.songMenu.goToAlbum}
+              onPress={closing(() => go.detail('Album', albumId))}
+            />
+          )}
+          {artistId !== null && (
+            <ActionRow
+              icon={UserRound}
+              title={strings.songMenu.goToArtist}
+              onPress={closing(() => go.detail('Artist', artistId))}
+            />
+          )}
           <ActionRow
             opens
             icon={Moon}
@@ -53,8 +80,7 @@ export function OptionsSheet({ onClose }: { onClose: () => void }) {
             value={words.times(speed)}
             onPress={() => setPage('speed')}
           />
-          <ActionRow icon={Car} title={words.handsBusy} onPress={closing(go.handsBusy)} />
-          <DeviceRow closeMenu={onClose} />
+          {source === 'stream' && <DeviceRow closeMenu={onClose} />}
         </>
       )}
       {page === 'sleep' && (

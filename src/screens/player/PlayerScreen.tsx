@@ -1,52 +1,37 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import Car from 'lucide-react-native/icons/car';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import Heart from 'lucide-react-native/icons/heart';
 import ListMusic from 'lucide-react-native/icons/list-music';
+import MicVocal from 'lucide-react-native/icons/mic-vocal';
 import Repeat from 'lucide-react-native/icons/repeat';
 import Repeat1 from 'lucide-react-native/icons/repeat-1';
 import Shuffle from 'lucide-react-native/icons/shuffle';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
-import type { TrackId } from '../../core/library/track';
 import { IconButton } from '../../ui/IconButton';
 import { strings } from '../../ui/strings';
 import { Text } from '../../ui/Text';
-import { useColors } from '../../ui/theme';
+import { useColors, useIsShort } from '../../ui/theme';
 import { size, space } from '../../ui/tokens';
 import { useApp } from '../appContext';
 import { MICROPHONE, MicrophoneSpot } from '../shell/MicrophoneSpot';
 import type { RootRoutes } from '../shell/routes';
 import { useGo } from '../shell/useGo';
-import { SpotifyAttribution } from '../spotify/SpotifyAttribution';
-import { useLiveQuery } from '../useLiveQuery';
 import { VoiceButton } from '../voice/VoiceButton';
 import { LyricsSheet } from './LyricsSheet';
 import { NothingPlaying } from './NothingPlaying';
 import { OptionsSheet } from './OptionsSheet';
 import { QueueSheet } from './QueueSheet';
 import { SeekBar } from './SeekBar';
+import { SongTitle } from './SongTitle';
 import { Stage } from './Stage';
 import { PlayButton, SkipButton } from './Transport';
 
 const NEXT_REPEAT = { off: 'all', all: 'one', one: 'off' } as const;
 const words = strings.player;
-
-function FavoriteButton({ id }: { id: TrackId }) {
-  const { favorites, notices } = useApp();
-  const { data: on } = useLiveQuery(['favorites'], ['favorite', id], () => favorites.has(id));
-  return (
-    <IconButton
-      icon={Heart}
-      filled={on}
-      tone={on ? 'accent' : 'text'}
-      label={on ? words.unfavorite : words.favorite}
-      onPress={() => notices.watch(favorites.set(id, !on))}
-    />
-  );
-}
 
 export function PlayerScreen({ route, navigation }: NativeStackScreenProps<RootRoutes, 'Player'>) {
   const { notices, player } = useApp();
@@ -54,6 +39,8 @@ export function PlayerScreen({ route, navigation }: NativeStackScreenProps<RootR
   const [showsOptions, setShowsOptions] = useState(false);
   const { background } = useColors();
   const go = useGo();
+  const { height } = useWindowDimensions();
+  const short = useIsShort();
   if (!track) return <NothingPlaying />;
 
   const from = context ? strings.common.contextName(context) : '';
@@ -74,28 +61,24 @@ export function PlayerScreen({ route, navigation }: NativeStackScreenProps<RootR
           <IconButton icon={Ellipsis} label={words.options} onPress={() => setShowsOptions(true)} />
         </View>
         <Stage track={track}>
-          <View style={styles.line}>
-            <View style={styles.fill}>
-              <Text variant="title" heading={1} numberOfLines={2} maxFontSizeMultiplier={1.4}>
-                {track.title}
-              </Text>
-              <Text tone="secondary" numberOfLines={1}>
-                {track.artist}
-              </Text>
-            </View>
-            <FavoriteButton id={track.id} />
-          </View>
+          <SongTitle track={track} lines={short ? 1 : 2} />
           <SeekBar />
-          <View style={styles.line}>
+          <View
+            style={[
+              styles.line,
+              { marginVertical: height > size.tallWindow ? space.md : 0 },
+              short && styles.clearOfMicrophone,
+            ]}
+          >
             <IconButton
               icon={Shuffle}
               kind={shuffle ? 'on' : 'plain'}
               label={words.shuffle(shuffle)}
               onPress={() => notices.watch(player.setShuffle(!shuffle))}
             />
-            <SkipButton to="previous" size={64} />
-            <PlayButton kind="primary" size={80} />
-            <SkipButton to="next" size={64} />
+            <SkipButton to="previous" size={short ? size.target : 64} />
+            <PlayButton kind="primary" size={short ? 64 : 80} />
+            <SkipButton to="next" size={short ? size.target : 64} />
             <IconButton
               icon={repeat === 'one' ? Repeat1 : Repeat}
               kind={repeat === 'off' ? 'plain' : 'on'}
@@ -103,30 +86,30 @@ export function PlayerScreen({ route, navigation }: NativeStackScreenProps<RootR
               onPress={() => notices.watch(player.setRepeat(NEXT_REPEAT[repeat]))}
             />
           </View>
-          <View style={styles.footer}>
+          <View style={[styles.footer, { height: short ? size.row : MICROPHONE.height }]}>
             <IconButton
               icon={ListMusic}
               kind="tonal"
               label={words.queue}
               onPress={() => navigation.setParams({ show: 'queue' })}
             />
-            {track.source === 'stream' ? (
-              <View>
-                <SpotifyAttribution track={track} />
-              </View>
-            ) : (
-              <Text variant="detail" tone="secondary">
-                {words.onDevice}
-              </Text>
-            )}
+            <IconButton
+              icon={MicVocal}
+              kind="tonal"
+              label={words.lyrics}
+              onPress={() => navigation.setParams({ show: 'lyrics' })}
+            />
+            <IconButton icon={Car} kind="tonal" label={words.handsBusy} onPress={go.handsBusy} />
           </View>
         </Stage>
       </SafeAreaView>
       <MicrophoneSpot>
         <VoiceButton size={MICROPHONE.button} />
       </MicrophoneSpot>
-      {showsOptions && <OptionsSheet onClose={() => setShowsOptions(false)} />}
-      {route.params?.show === 'queue' && <QueueSheet from={from} onClose={closeSheet} />}
+      {showsOptions && <OptionsSheet track={track} onClose={() => setShowsOptions(false)} />}
+      {route.params?.show === 'queue' && (
+        <QueueSheet track={track} from={from} onClose={closeSheet} />
+      )}
       {route.params?.show === 'lyrics' && <LyricsSheet track={track} onClose={closeSheet} />}
     </View>
   );
@@ -141,5 +124,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.sm,
   },
   line: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
-  footer: { height: MICROPHONE.height, flexDirection: 'row', alignItems: 'center', gap: space.lg },
+  footer: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  clearOfMicrophone: { marginRight: MICROPHONE.width - space.margin },
 });

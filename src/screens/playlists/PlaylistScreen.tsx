@@ -5,11 +5,13 @@ import { EmptyState } from '../../ui/EmptyState';
 import { Screen } from '../../ui/Screen';
 import { strings } from '../../ui/strings';
 import { Text } from '../../ui/Text';
+import { useIsWide } from '../../ui/theme';
 import { useApp } from '../appContext';
 import { CollectionHeader } from '../library/CollectionHeader';
 import { EditableSongs } from '../library/EditableSongs';
 import type { DetailRoutes } from '../shell/routes';
 import { useGo } from '../shell/useGo';
+import { useWindowTitle } from '../shell/useWindowTitle';
 import { useLiveQuery } from '../useLiveQuery';
 import { PlaylistMenu } from './PlaylistMenu';
 
@@ -17,11 +19,13 @@ const words = strings.playlists;
 
 export function PlaylistScreen({ route }: NativeStackScreenProps<DetailRoutes, 'Playlist'>) {
   const { id } = route.params;
-  const { actions, notices, playlists } = useApp();
+  const { actions, playlists } = useApp();
   const go = useGo();
+  const wide = useIsWide();
   const { data } = useLiveQuery(['playlists', 'library'], ['playlistPage', id], () =>
     Promise.all([playlists.get(id), playlists.entries(id)]),
   );
+  useWindowTitle(data?.[0]?.name);
   if (!data) return null;
   const [playlist, songs] = data;
   if (!playlist) {
@@ -34,18 +38,32 @@ export function PlaylistScreen({ route }: NativeStackScreenProps<DetailRoutes, '
     );
   }
 
-  const context = { type: 'playlist', refId: id, label: playlist.name } as const;
+  const menu = <PlaylistMenu playlist={playlist} />;
   const waiting = playlist.entryCount - playlist.trackCount;
+  if (songs.length === 0) {
+    const message = waiting > 0 ? words.waiting(waiting) : words.emptyHint;
+    return (
+      <Screen scroll centered title={playlist.name} onBack={go.back} actions={menu}>
+        <EmptyState icon={ListMusic} title={words.empty} message={message}>
+          <Button label={words.browseSongs} onPress={() => go.segment('songs')} />
+        </EmptyState>
+      </Screen>
+    );
+  }
+
+  const context = { type: 'playlist', refId: id, label: playlist.name } as const;
   return (
-    <Screen onBack={go.back} actions={<PlaylistMenu playlist={playlist} />}>
+    <Screen onBack={go.back} actions={menu}>
       <EditableSongs
         songs={songs}
+        ground="background"
+        show={{ album: wide, length: wide }}
         removeLabel={words.remove}
         onPlay={({ track }, index) =>
-          notices.watch(actions.playCollection(context, { start: { trackId: track.id, index } }))
+          actions.playCollection(context, { start: { trackId: track.id, index } })
         }
-        onMove={({ entryId }, toIndex) => notices.watch(playlists.move(id, entryId, toIndex))}
-        onRemove={({ entryId }) => notices.watch(playlists.remove(id, entryId))}
+        onMove={({ entryId }, { index }) => playlists.move(id, entryId, index)}
+        onRemove={({ entryId }) => playlists.remove(id, entryId)}
         header={
           <CollectionHeader
             kind={words.kind}
@@ -54,15 +72,10 @@ export function PlaylistScreen({ route }: NativeStackScreenProps<DetailRoutes, '
             artwork={playlist.artwork}
             icon={ListMusic}
             context={context}
-            disabled={songs.length === 0}
           />
         }
         footer={
-          playlist.entryCount === 0 ? (
-            <EmptyState icon={ListMusic} title={words.empty} message={words.emptyHint}>
-              <Button label={words.browseSongs} onPress={() => go.segment('songs')} />
-            </EmptyState>
-          ) : waiting > 0 ? (
+          waiting > 0 ? (
             <Text variant="detail" tone="secondary" centered>
               {words.waiting(waiting)}
             </Text>

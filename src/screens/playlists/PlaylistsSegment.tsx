@@ -9,13 +9,14 @@ import { useRowHeight } from '../../ui/Row';
 import { strings } from '../../ui/strings';
 import { space } from '../../ui/tokens';
 import { useApp } from '../appContext';
-import { PagedRows, type PagedRowsProps } from '../library/list/PagedRows';
+import { PagedRows } from '../library/list/PagedRows';
+import type { SegmentProps } from '../library/segments';
 import { useGo } from '../shell/useGo';
 import { ImportButton } from './ImportButton';
 import { PlaylistNameDialog } from './PlaylistNameDialog';
 import { PlaylistRow } from './PlaylistRow';
 
-export function PlaylistsSegment(list: Pick<PagedRowsProps<Playlist>, 'onRefresh' | 'ref'>) {
+export function PlaylistsSegment(list: SegmentProps<Playlist>) {
   const { playlists } = useApp();
   const go = useGo();
   const lineHeight = useRowHeight();
@@ -25,13 +26,17 @@ export function PlaylistsSegment(list: Pick<PagedRowsProps<Playlist>, 'onRefresh
   return (
     <>
       <View style={styles.buttons}>
-        <Button kind="primary" icon={Plus} label={words.new} onPress={() => setNaming(true)} />
+        <Button
+          kind="primary"
+          icon={Plus}
+          label={words.new}
+          onPress={() => setNaming(true)}
+          style={styles.first}
+        />
         <ImportButton />
       </View>
       <PagedRows
         {...list}
-        quickScroller
-        source={{ topics: ['playlists', 'library'], key: ['playlists'], list: playlists.list() }}
         grid={() => ({ columns: 1, lineHeight })}
         renderItem={(playlist) => (
           <PlaylistRow playlist={playlist} onPress={() => go.detail('Playlist', playlist.id)} />
@@ -51,7 +56,9 @@ export function PlaylistsSegment(list: Pick<PagedRowsProps<Playlist>, 'onRefresh
 }
 
 const styles = StyleSheet.create({
+  first: { flexGrow: 1 },
   buttons: {
+    maxWidth: 420,
     flexDirection: 'row',
     flexWrap: 'wrap',
     gap: space.sm,

@@ -1,10 +1,12 @@
 import { keepPreviousData } from '@tanstack/react-query';
 import ListMusic from 'lucide-react-native/icons/list-music';
 import Radio from 'lucide-react-native/icons/radio';
+import SearchX from 'lucide-react-native/icons/search-x';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../ui/Button';
 import { Cover } from '../../ui/Cover';
+import { EmptyState } from '../../ui/EmptyState';
 import { Row } from '../../ui/Row';
 import { Section } from '../../ui/Section';
 import { strings } from '../../ui/strings';
@@ -33,7 +35,7 @@ export function DeviceResults({ query }: { query: string }) {
     // What was said or typed is not kept once it has left the field.
     { placeholderData: keepPreviousData, gcTime: 0 },
   );
-  const { onThisDevice, failed, nothingFor, showAll } = strings.search;
+  const { onThisDevice, failed, nothingFor, nothingHint, showAll } = strings.search;
 
   if (isError) {
     return (
@@ -57,7 +59,8 @@ export function DeviceResults({ query }: { query: string }) {
   const trackIds = tracks.map(({ id }) => id);
 
   return (
-    <Section first title={onThisDevice} note={total === 0 ? nothingFor(asked) : undefined}>
+    <Section first title={onThisDevice}>
+      {total === 0 && <EmptyState icon={SearchX} title={nothingFor(asked)} message={nothingHint} />}
       <GroupRows groups={exact} />
       {songs.map((track, index) => (
         <SongRow

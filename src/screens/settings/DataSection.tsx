@@ -1,4 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import Download from 'lucide-react-native/icons/download';
+import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { Dialog } from '../../ui/Dialog';
 import { ActionRow } from '../../ui/OptionRow';
@@ -20,16 +23,23 @@ export function DataSection() {
   return (
     <Section title={words.title}>
       <ActionRow
+        icon={Download}
         title={words.backUp}
         description={words.backUpHint}
         onPress={() => notices.watch(backup.save())}
       />
       <ActionRow
+        icon={ArchiveRestore}
         title={words.restore}
         description={restore.isPending ? words.working : words.restoreHint}
         onPress={() => restore.mutate()}
       />
-      <ActionRow destructive title={words.clearHistory} onPress={() => setIsClearing(true)} />
+      <ActionRow
+        destructive
+        icon={Trash}
+        title={words.clearHistory}
+        onPress={() => setIsClearing(true)}
+      />
 
       {restore.data && (
         <Dialog

@@ -1,9 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import FolderIcon from 'lucide-react-native/icons/folder';
 import FolderX from 'lucide-react-native/icons/folder-x';
 import Search from 'lucide-react-native/icons/search';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import type { Folder } from '../../core/library/groups';
 import { folderOf } from '../../core/library/paths';
 import { fold } from '../../core/search/fold';
@@ -47,12 +46,12 @@ export function ExcludedFoldersScreen() {
               onChangeText={setFilter}
             />
           </View>
-          <FlashList
+          <FlatList
             data={shown}
             keyExtractor={({ path }) => path}
             keyboardShouldPersistTaps="handled"
             automaticallyAdjustKeyboardInsets
-            maintainVisibleContentPosition={{ disabled: true }}
+            initialNumToRender={16}
             contentContainerStyle={styles.list}
             ListHeaderComponent={
               <Text variant="detail" tone="secondary" style={styles.explanation}>

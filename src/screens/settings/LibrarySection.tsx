@@ -29,7 +29,7 @@ export function LibrarySection() {
     total > 0 ? strings.musicAccess.reading(done, total) : strings.musicAccess.looking;
 
   return (
-    <Section title={text.title} note={text.note}>
+    <Section first title={text.title} note={text.note}>
       {access === 'granted' && (
         <ActionRow
           icon={scanning ? CircleStop : RefreshCw}

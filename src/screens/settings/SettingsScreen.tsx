@@ -1,3 +1,4 @@
+import Volume2 from 'lucide-react-native/icons/volume-2';
 import { useStore } from 'zustand';
 import { SwitchRow } from '../../ui/OptionRow';
 import { Screen } from '../../ui/Screen';
@@ -8,6 +9,7 @@ import { useGo } from '../shell/useGo';
 import { SpotifySection } from '../spotify/SpotifySection';
 import { VoiceSection } from '../voice/VoiceSection';
 import { DataSection } from './DataSection';
+import { KeyboardSection } from './KeyboardSection';
 import { LibrarySection } from './LibrarySection';
 
 export function SettingsScreen() {
@@ -22,6 +24,7 @@ export function SettingsScreen() {
       <SpotifySection />
       <Section title={words.playback}>
         <SwitchRow
+          icon={Volume2}
           title={words.evenLoudness}
           description={words.evenLoudnessDetail}
           value={evenLoudness}
@@ -29,7 +32,7 @@ export function SettingsScreen() {
         />
       </Section>
       <DataSection />
-      {device.platform === 'web' && <Section title={words.keyboard} note={words.keys} />}
+      {device.platform === 'web' && <KeyboardSection />}
       <Section title={words.privacy} note={words.privacyNote} />
     </Screen>
   );

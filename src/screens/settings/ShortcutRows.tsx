@@ -1,3 +1,5 @@
+import ChevronsUp from 'lucide-react-native/icons/chevrons-up';
+import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import { useStore } from 'zustand';
 import { SwitchRow } from '../../ui/OptionRow';
 import { strings } from '../../ui/strings';
@@ -13,6 +15,7 @@ export function ShortcutRows() {
   return (
     <>
       <SwitchRow
+        icon={ChevronsUp}
         title={words.title}
         description={shortcut.worksOnLockedPhone ? words.anywhere : words.onScreenOnly}
         value={on}
@@ -20,6 +23,7 @@ export function ShortcutRows() {
       />
       {on && shortcut.worksOnLockedPhone && (
         <SwitchRow
+          icon={LockKeyhole}
           title={words.lockedPhone}
           description={words.lockedPhoneDetail}
           value={lockedPhoneVoice}

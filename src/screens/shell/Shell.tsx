@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { CoversContext } from '../../ui/coverUrls';
 import { strings } from '../../ui/strings';
-import { useColors, useIsWide } from '../../ui/theme';
+import { useColors } from '../../ui/theme';
 import { ToastHost } from '../../ui/ToastHost';
 import { space } from '../../ui/tokens';
 import { useApp } from '../appContext';
@@ -12,10 +12,9 @@ import { SongMenuHost } from '../library/SongMenuHost';
 import { OnboardingScreen } from '../onboarding/OnboardingScreen';
 import { DeviceSheet } from '../spotify/DeviceSheet';
 import { VoiceOverlay } from '../voice/VoiceOverlay';
-import { DOCK_HEIGHT } from './Frame';
+import { useDockHeight } from './Frame';
 import { GlobalCommands } from './GlobalCommands';
 import { linking } from './linking';
-import { MICROPHONE } from './MicrophoneSpot';
 import { Navigator } from './Navigator';
 import { useNoticeToasts } from './useNoticeToasts';
 
@@ -29,7 +28,7 @@ function windowTitle(options?: { title?: string }, route?: { name: string }): st
 export function Shell() {
   const { background } = useColors();
   const insets = useSafeAreaInsets();
-  const dockHeight = useIsWide() ? MICROPHONE.height : DOCK_HEIGHT;
+  const dockHeight = useDockHeight();
   const { covers, settings } = useApp();
   const onboarded = useStore(settings.store, (values) => values.onboarded);
   useNoticeToasts();

@@ -1,3 +1,5 @@
+import KeyRound from 'lucide-react-native/icons/key-round';
+import Mic from 'lucide-react-native/icons/mic';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
@@ -76,6 +78,7 @@ export function SpotifySection() {
       </View>
       {status !== 'connected' && (
         <ActionRow
+          icon={KeyRound}
           title={strings.spotify.clientId.title}
           value={clientIdSummary(ownClientId, account.hasDefaultClientId)}
           opens
@@ -83,6 +86,7 @@ export function SpotifySection() {
         />
       )}
       <SwitchRow
+        icon={Mic}
         title={words.voice}
         description={words.voiceConflict}
         value={voiceUsesSpotify}

@@ -6,7 +6,7 @@ import HardDrive from 'lucide-react-native/icons/hard-drive';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Wrench from 'lucide-react-native/icons/wrench';
 import { useState } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import type { RestoreSummary } from '../../core/collections/backup/restore';
 import { storageProblemOf, type StorageProblem } from '../../core/db/storageProblem';
 import { Button } from '../../ui/Button';
@@ -31,11 +31,13 @@ interface Props {
 /** Shown in place of the app when its saved data cannot be opened. */
 export function StartupProblemScreen(props: Props) {
   return (
-    <Screen title={strings.common.appName}>
-      <ScrollView role="main" contentContainerStyle={styles.content}>
-        <Explanation {...props} />
-      </ScrollView>
-    </Screen>
+    <View role="main" style={styles.page}>
+      <Screen title={strings.common.appName}>
+        <ScrollView contentContainerStyle={styles.content}>
+          <Explanation {...props} />
+        </ScrollView>
+      </Screen>
+    </View>
   );
 }
 
@@ -79,4 +81,4 @@ function Explanation({ error: firstError, repair, restart }: Props) {
   );
 }
 
-const styles = StyleSheet.create({ content: { flexGrow: 1 } });
+const styles = StyleSheet.create({ page: { flex: 1 }, content: { flexGrow: 1 } });

@@ -33,8 +33,12 @@ function Examples({ examples }: { examples: string[] }) {
   return (
     <View role="list" style={styles.examples}>
       {examples.map((example) => (
-        <View key={example} role="listitem" style={[styles.example, { borderColor: colors.tonal }]}>
-          <Text>{example}</Text>
+        <View
+          key={example}
+          role="listitem"
+          style={[styles.example, { backgroundColor: colors.tonal }]}
+        >
+          <Text variant="detail">{`“${example}”`}</Text>
         </View>
       ))}
     </View>
@@ -47,9 +51,8 @@ const styles = StyleSheet.create({
   examples: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   example: {
     maxWidth: '100%',
-    paddingHorizontal: space.md,
+    paddingHorizontal: space.sm,
     paddingVertical: space.xs,
-    borderWidth: 1.5,
-    borderRadius: radius.md,
+    borderRadius: radius.sm,
   },
 });

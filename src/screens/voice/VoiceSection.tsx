@@ -1,3 +1,6 @@
+import Languages from 'lucide-react-native/icons/languages';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import Speech from 'lucide-react-native/icons/speech';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
@@ -25,6 +28,7 @@ export function VoiceSection() {
     <Section title={strings.voice.name}>
       <ShortcutRows />
       <SwitchRow
+        icon={Speech}
         title={strings.voice.spokenReplies}
         description={strings.voice.spokenRepliesNote}
         value={spokenReplies}
@@ -32,11 +36,17 @@ export function VoiceSection() {
       />
       <ActionRow
         opens
+        icon={Languages}
         title={strings.voice.language}
         value={CHOICES.find(({ tag }) => tag === voiceLanguage)?.name ?? voice.language}
         onPress={() => setIsChoosing(true)}
       />
-      <ActionRow opens title={strings.voice.whatCanISay} onPress={() => voice.rest('help')} />
+      <ActionRow
+        opens
+        icon={MessageCircle}
+        title={strings.voice.whatCanISay}
+        onPress={() => voice.rest('help')}
+      />
 
       {isChoosing && (
         <Sheet title={strings.voice.language} onClose={() => setIsChoosing(false)}>

@@ -42,7 +42,7 @@ export const musicAccess = {
   denied: {
     permission: 'Allow access to audio files to see your music.',
     import: 'Allow access to your files to see your music.',
-    folder: 'Allow access to your music folder to play from it.',
+    folder: 'Allow access to your music folder.',
   },
   rescanLibrary: 'Rescan library',
   scanning: 'Scanning',
@@ -91,6 +91,9 @@ export const songMenu = {
   addToPlaylist: 'Add to playlist',
   favorite: 'Favorite',
   unfavorite: 'Unfavorite',
+  favorited: 'Added to Favorites',
+  playsNext: 'Playing next',
+  enqueued: 'Added to the queue',
   listenOnSpotify: 'Listen on Spotify',
   goToAlbum: 'Go to album',
   goToArtist: 'Go to artist',
@@ -104,7 +107,8 @@ export const search = {
   moreGenres: 'More genres',
   prompt: 'Find anything in your music',
   promptHint: 'Type a name, or press the microphone and say “find” and a name.',
-  nothingFor: (text: string) => `Nothing matches “${text}”. Try fewer words.`,
+  nothingFor: (text: string) => `Nothing matches “${text}”`,
+  nothingHint: 'Try fewer words.',
   failed: 'The search could not be run',
   showAll: (count: number) => `Show all ${counted(count, 'result')}`,
 };

@@ -6,7 +6,7 @@ import type { PlaylistNameProblem } from '../../core/collections/playlistName';
 import { Refusal, type RefusalReason } from '../../core/collections/refusal';
 import { storageProblemOf, type StorageProblem } from '../../core/db/storageProblem';
 import { common } from './common';
-import { counted } from './counted';
+import { counted, formatCount } from './counted';
 import type { NoticeTexts } from './noticeTexts';
 
 export const collectionsNotices: NoticeTexts<CollectionsNotice> = {
@@ -42,8 +42,6 @@ export const playlists = {
   deleteMessage: 'Its songs stay in your library.',
   deleteConfirm: 'Delete',
   remove: 'Remove from playlist',
-  moveUp: 'Move up',
-  moveDown: 'Move down',
   empty: 'No songs here yet',
   emptyHint: 'Open a song’s menu and choose “Add to playlist”.',
   browseSongs: 'Browse songs',
@@ -58,7 +56,7 @@ export const playlistImport = {
   refused: 'Nothing was imported',
   partly: (name: string) => `Import part of “${name}”?`,
   matched: (found: number, total: number) =>
-    `${found === 0 ? 'None' : counted(found, 'song')} of the ${counted(total, 'entry', 'entries')} matched your library.`,
+    `${found === 0 ? 'None' : formatCount(found)} of the ${counted(total, 'entry', 'entries')} matched your library.`,
   confirm: (count: number) => `Import ${common.songs(count)}`,
   skipped: ({ line, reason }: SkippedLine) =>
     `Line ${line}: ${reason === 'ambiguous' ? 'fits more than one song' : 'not found'}`,

@@ -24,7 +24,14 @@ export const settings = {
   evenLoudness: 'Even loudness',
   evenLoudnessDetail: 'Uses the ReplayGain and R128 tags in your files.',
   keyboard: 'Keyboard',
-  keys: 'Space plays or pauses. N is next, P is previous, / opens Search and V listens.',
+  keys: {
+    Space: 'Play or pause',
+    N: 'Next song',
+    P: 'Previous song',
+    '/': 'Search',
+    V: 'Voice',
+    Esc: 'Close, or leave a field',
+  },
   privacy: 'Privacy',
   privacyNote:
     'No ads, no tracking and no account. Your library, playlists and history stay on this device. Only Spotify is contacted, and only if you connect it. The app keeps no recordings and no transcripts, but the system’s recogniser may send audio to its maker when it cannot work on the device.',

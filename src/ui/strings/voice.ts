@@ -45,7 +45,7 @@ export const voice = {
   spokenReplies: 'Spoken replies',
   spokenRepliesNote: 'Says what is playing, and asks when unsure.',
   language: 'Language',
-  systemLanguage: 'Same as the system',
+  systemLanguage: 'System',
   languages: {
     'en-US': 'English (United States)',
     'en-GB': 'English (United Kingdom)',

@@ -1,6 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import type { PlaybackContext } from '../../../core/playback/context';
 import { Button } from '../../../ui/Button';
 import { EmptyState } from '../../../ui/EmptyState';
@@ -8,6 +7,7 @@ import { Screen } from '../../../ui/Screen';
 import { strings } from '../../../ui/strings';
 import { useApp } from '../../appContext';
 import { useGo } from '../../shell/useGo';
+import { useWindowTitle } from '../../shell/useWindowTitle';
 import { CollectionHeader, type CollectionHeaderProps } from '../CollectionHeader';
 import { SongList } from '../SongList';
 
@@ -24,10 +24,9 @@ interface Props {
 export function CollectionPage({ type, id, header, children, footer }: Props) {
   const { library } = useApp();
   const go = useGo();
-  const navigation = useNavigation();
   const [headerHidden, setHeaderHidden] = useState(false);
   const title = header?.title;
-  useEffect(() => navigation.setOptions({ title }), [navigation, title]);
+  useWindowTitle(title);
 
   if (header === null) {
     return (
