@@ -1,5 +1,6 @@
 import type { Ports } from '../core/createApp';
 import { openDatabase } from '../core/db/openDatabase';
+import { setSoundOwnership } from './audio/audioSession';
 import { LocalOutput } from './audio/localOutput';
 import { clock } from './clock';
 import { device } from './device';
@@ -15,6 +16,7 @@ import { systemVolume } from './volume/systemVolume';
 import { volumeKeys } from './volume/volumeKeys';
 
 export async function openPorts(): Promise<Ports> {
+  void setSoundOwnership('shared');
   const db = await openDatabase(await openSqlite());
   const local = { clock, lifecycle, source: createMusicSource(), covers: createCoverStore() };
   return {

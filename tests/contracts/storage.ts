@@ -80,9 +80,9 @@ export function fileExchangeContract(files: FileExchange, listener: Listener) {
   });
 
   test('an offered file arrives as UTF-8, under its name and type', async () => {
-    await files.offer('backup', '100% Früh.json', '"夜"');
+    await files.offer('backup', '100% Früh [a|b].json', '"夜"');
     const { bytes, ...file } = await listener.received();
-    expect(file).toEqual({ name: '100% Früh.json', mimeType: 'application/json' });
+    expect(file).toEqual({ name: '100% Früh [a|b].json', mimeType: 'application/json' });
     expect(textOf(bytes)).toBe('"夜"');
   });
 }

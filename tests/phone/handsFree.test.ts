@@ -1,6 +1,6 @@
 import { Platform } from 'react-native';
 import { audioModel } from './models/expo-audio';
-import { openLink } from './models/expo-linking';
+import { openLink, openLinkInNewActivity } from './models/expo-linking';
 import { speechModel } from './models/expo-speech';
 import { recognitionModel } from './models/expo-speech-recognition';
 import { handsFreeModel } from './support/handsFreeModel';
@@ -130,6 +130,21 @@ test('the audio session is for playback after start-up and after every way of li
   }
 });
 
+test('before any song, the session sounds in silent mode and leaves other apps playing', async () => {
+  const app = await startHeadless();
+  expect(audioModel.mode).toMatchObject({ playsInSilentMode: true });
+  await say(app, 'volume up');
+  expect([audioModel.cues, audioModel.timesOthersWereStopped]).toEqual([['listening', 'done'], 0]);
+});
+
+test('with no music on, a long request is heard to its end', async () => {
+  const app = await startHeadless();
+  void app.voice.listen({ origin: 'button' });
+  await phone.advance(6000);
+  await speak('play low water');
+  expect(heard()).toEqual(['Low Water']);
+});
+
 test('without an on-device model it listens again, and keeps the library’s names back', async () => {
   const app = await startHeadless();
   recognitionModel.hasOnDeviceModel = false;
@@ -176,6 +191,19 @@ describe('links', () => {
     phone.lock();
     await phone.advance(100);
     expect(recognitionModel.isListening).toBe(false);
+  });
+
+  test('one that arrives while the app is off screen runs once', async () => {
+    const app = await playWithShortcut();
+    const playName = jest.spyOn(app.voice, 'playName');
+    for (const open of isAndroid ? [openLink, openLinkInNewActivity] : [openLink]) {
+      playName.mockClear();
+      phone.lock();
+      open('voicemusic://play?name=low%20water');
+      phone.unlock();
+      await phone.advance(2000);
+      expect(playName.mock.calls).toEqual([['low water']]);
+    }
   });
 
   test('a name is never read as a command', async () => {

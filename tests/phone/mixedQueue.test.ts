@@ -2,9 +2,11 @@ import { Platform } from 'react-native';
 import { song, uriOf } from '../../tools/spotify-stand-in/catalogue';
 import { audioModel } from './models/expo-audio';
 import { speechModel } from './models/expo-speech';
+import { recognitionModel } from './models/expo-speech-recognition';
 import { heard, launchHeadless, speak, startHeadless } from './support/headless';
 import { phone } from './support/phone';
 import { startStandIn } from './support/spotify';
+import { volume } from './support/volumeHardware';
 
 const STREAMED = ['Quay Lamps', 'Slack Tide', 'Mooring Line'];
 
@@ -88,6 +90,17 @@ describe('a mixed queue', () => {
       expect(allHeard()).toEqual(isHeard ? [title] : []);
       expect(audioModel.lockScreen!.metadata!.title).toBe(title);
     }
+  });
+
+  test('pressing twice to get louder does not stop Spotify', async () => {
+    const { listen, playQueue } = await startLinked();
+    await playQueue('First Ferry', 'Quay Lamps');
+    await listen(35_000);
+    phone.lock();
+    audioModel.timesOthersWereStopped = 0;
+    await volume.doublePress();
+    expect(audioModel.cues).toEqual(Platform.OS === 'android' ? ['failed'] : []);
+    expect(audioModel.timesOthersWereStopped).toBe(0);
   });
 
   test('Continue Listening resumes a streamed song at its place', async () => {
@@ -189,7 +202,10 @@ describe('by voice', () => {
 
     await playQueue('Quay Lamps');
     await listen(2000);
+    audioModel.timesOthersWereStopped = 0;
     await say('pause');
+    expect(audioModel.timesOthersWereStopped).toBe(0);
+    expect(recognitionModel.options!.iosCategory!.categoryOptions).toContain('mixWithOthers');
     expect(allHeard()).toEqual(['Quay Lamps']);
     expect(standIn.seen('PUT /v1/me/player/pause')).toEqual([]);
   });

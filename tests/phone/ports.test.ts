@@ -54,7 +54,10 @@ describe('ports that depend on time', () => {
   describe('the browser’s SpeechRecognizer', () =>
     recognizerContract(browserRecognizer, recognitionModel, pass));
   describe('Speaker', () => speakerContract(speaker, speechModel, pass));
-  describe('VolumeKeys', () => volumeKeysContract(volumeKeys!, volume, pass));
+  describe.each([false, true])('VolumeKeys, under a modal: %s', (isUnderModal) => {
+    beforeEach(() => void (volume.isUnderModal = isUnderModal));
+    volumeKeysContract(volumeKeys!, volume, pass);
+  });
 });
 
 describe('with the screen locked', () => {

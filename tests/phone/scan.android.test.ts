@@ -31,6 +31,14 @@ test('names come from the file, and so does a length that the index lacks', asyn
   expect((await library.allFolders()).map(({ name }) => name)).toEqual(['Ash']);
 });
 
+test('brackets in a path do not stop later scans', async () => {
+  putMusic([{ ...SONG, path: 'Ash [FLAC]/One | Two^.mp3' }]);
+  const { scan } = await scanPhone();
+  await scan();
+  putMusic([{ ...SONG, title: 'New', path: 'Oak/New.mp3' }]);
+  expect(await scan()).toHaveLength(2);
+});
+
 test('a rescan asks for no path, yet follows a moved folder and new ids', async () => {
   putMusic([SONG]);
   const { scan, source } = await scanPhone();

@@ -93,6 +93,10 @@ export class Deck {
     else if (this.loaded && this.shouldSound) await this.output?.play();
   }
 
+  async reclaimSound(): Promise<void> {
+    if (this.loaded && this.shouldSound && this.sound === 'off') await this.play();
+  }
+
   /** It reaches the output even when already silent, which cancels the resume after a call. */
   async pause(): Promise<void> {
     this.want(false);

@@ -187,6 +187,11 @@ export class Player {
     };
   }
 
+  /** Goes on if the system has silenced the music while it was turned down. */
+  reclaimSound(): Promise<void> {
+    return this.deck.reclaimSound();
+  }
+
   /** Pressing play or starting music also unmutes, so nobody is left wondering at the silence. */
   setMuted(muted: boolean): Promise<void> {
     return this.deck.setMix({ muted });

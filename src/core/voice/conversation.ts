@@ -95,7 +95,7 @@ export class Conversation {
     notices.watch(search.updateIndex());
     // Before the microphone opens: Android's recogniser would silence it, and might hear it.
     await cues.play('listening');
-    return hear(this.deps, {
+    const hearing = await hear(this.deps, {
       language,
       signal: stage.signal,
       hints: () => search.hints(MOST_HINTS),
@@ -105,6 +105,8 @@ export class Conversation {
           ? 'open'
           : readiness(transcript, language),
     });
+    if (recognizer.pausesMusic) await this.deps.player.reclaimSound();
+    return hearing;
   }
 
   private async interpret(heard: string[], question: Question | null): Promise<Outcome | null> {

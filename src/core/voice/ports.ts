@@ -24,6 +24,8 @@ export interface ListenRequest {
 export interface SpeechRecognizer {
   isAvailable(): boolean;
   systemLanguage(): string;
+  /** The system may silence our music while it listens, and not bring it back. */
+  pausesMusic?: boolean;
   /** Prompts only if the system still allows a prompt. */
   requestPermission(): Promise<boolean>;
   /** Brings the prompt forward where it would otherwise wait for the first listening. */

@@ -10,7 +10,7 @@ import type {
   OutputItem,
   OutputStart,
 } from '../../core/playback/audioOutput';
-import { restoreAudioSession } from './audioSession';
+import { setSoundOwnership } from './audioSession';
 import type { OpenItem } from './nativeSlots';
 import { NativeWindow } from './nativeWindow';
 
@@ -42,7 +42,6 @@ export class LocalOutput implements AudioOutput {
   /** How the item that is being opened should start. Commands in the meantime change it. */
   private pending: OutputStart | null = null;
   private latestUpcoming = 0;
-  private session: Promise<void> | undefined;
 
   constructor(private readonly deps: LocalOutputDeps) {}
 
@@ -52,8 +51,7 @@ export class LocalOutput implements AudioOutput {
     this.window?.leave();
     let opened: OpenItem;
     try {
-      await (this.session ??= restoreAudioSession().catch(() => (this.session = undefined)));
-      opened = await this.open(item);
+      [opened] = await Promise.all([this.open(item), setSoundOwnership('ours')]);
     } catch (error) {
       if (this.pending !== pending) return;
       this.pending = null;
@@ -117,6 +115,7 @@ export class LocalOutput implements AudioOutput {
 
   /** It also starts Android's playback service, which keeps the queue going with the screen off. */
   standBy(track: Track): void {
+    void setSoundOwnership('shared');
     if (!this.window) this.usableWindow(track).moveOnTo(null);
     void this.show(track);
   }

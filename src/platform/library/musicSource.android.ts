@@ -18,6 +18,7 @@ import {
 } from '../../core/library/musicSource';
 import { nameOf } from '../../core/library/paths';
 import { isAudioPath } from '../../core/library/walkFolders';
+import { addressOf } from '../phonePath';
 import { openForReading } from './phoneFile';
 
 /** Media3 has no extractor for WMA and AIFF, and Android promises no ALAC decoder. */
@@ -28,7 +29,7 @@ const ROWS_PER_QUERY = 2000;
 const OVERLAPPING_ROWS = 50;
 const ROWS_PER_PART = 50;
 
-const fileAtPath = (path: string) => new File('file:///', path);
+const fileAtPath = (path: string) => new File(addressOf('file:///', path));
 
 const isGranted = async () => (await getPermissionsAsync(false, ['audio'])).granted;
 

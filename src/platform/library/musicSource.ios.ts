@@ -8,6 +8,7 @@ import {
 } from '../../core/library/musicSource';
 import { withoutExtension } from '../../core/library/paths';
 import { walkFolders, type FolderEntry } from '../../core/library/walkFolders';
+import { addressOf } from '../phonePath';
 import { openForReading } from './phoneFile';
 
 /** AVPlayer has no WMA, and no Ogg on most versions of iOS. */
@@ -16,7 +17,7 @@ const UNPLAYABLE: AudioFormat[] = ['wma', 'vorbis', 'opus'];
 const IMPORT_FOLDER = 'Imported';
 
 async function entriesOf(folder: string): Promise<FolderEntry[]> {
-  return new Directory(Paths.document, folder).list().map((entry) => {
+  return new Directory(addressOf(Paths.document, folder)).list().map((entry) => {
     const { name } = entry;
     if (entry instanceof Directory) return { name, isFolder: true };
     return { name, isFolder: false, stamp: async () => `${entry.size} ${entry.lastModified}` };
@@ -24,7 +25,7 @@ async function entriesOf(folder: string): Promise<FolderEntry[]> {
 }
 
 function existingFile({ uri }: FileRef): File {
-  const file = new File(Paths.document, uri);
+  const file = new File(addressOf(Paths.document, uri));
   if (!file.exists) throw new FileUnavailable('missing');
   return file;
 }
@@ -33,12 +34,12 @@ function existingFile({ uri }: FileRef): File {
 async function keep({ uri, name }: DocumentPickerAsset, folder: Directory) {
   const copy = new File(uri);
   const stem = withoutExtension(name);
-  let target = new File(folder, name);
+  let target = new File(addressOf(folder, name));
   for (let number = 2; target.exists; number++) {
     if (target.size === copy.size && (await target.digest('MD5')) === (await copy.digest('MD5'))) {
       return copy.delete();
     }
-    target = new File(folder, `${stem} ${number}${name.slice(stem.length)}`);
+    target = new File(addressOf(folder, `${stem} ${number}${name.slice(stem.length)}`));
   }
   await copy.move(target);
 }

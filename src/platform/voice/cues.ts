@@ -1,5 +1,6 @@
-import { createAudioPlayer } from 'expo-audio';
+import { createAudioPlayer, type AudioPlayer } from 'expo-audio';
 import * as Haptics from 'expo-haptics';
+import { Platform } from 'react-native';
 import done from '../../../assets/cues/done.wav';
 import failed from '../../../assets/cues/failed.wav';
 import listening from '../../../assets/cues/listening.wav';
@@ -27,13 +28,28 @@ const SOUNDING_MS = 260;
 /** A player that was slow to load, or a Bluetooth route slow to wake, still gets to finish. */
 const RELEASE_AFTER_MS = 2000;
 
+const keptPlayers = new Map<number, AudioPlayer>();
+
+/** Releasing a player would end iOS's audio session, and the recording or the reply with it. */
+async function playKept(sound: number) {
+  const kept = keptPlayers.get(sound);
+  const player = kept ?? createAudioPlayer(sound, { keepAudioSessionActive: true });
+  keptPlayers.set(sound, player);
+  await kept?.seekTo(0);
+  player.play();
+}
+
+/** On Android a player that is kept has a media session, which could catch the headset's button. */
+function playOnce(sound: number) {
+  const player = createAudioPlayer(sound);
+  player.play();
+  clock.after(RELEASE_AFTER_MS, () => player.release());
+}
+
 export const cues: Cues = {
   async play(cue) {
     const { sound, vibrate } = CUES[cue];
-    // By default iOS ends the audio session with the sound, and the recording or reply with it.
-    const player = createAudioPlayer(sound, { keepAudioSessionActive: true });
-    player.play();
-    clock.after(RELEASE_AFTER_MS, () => player.release());
+    await (Platform.OS === 'ios' ? playKept : playOnce)(sound);
     await Promise.all([vibrate(), wait(clock, SOUNDING_MS)]);
   },
 };

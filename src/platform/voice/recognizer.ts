@@ -6,18 +6,22 @@ import {
 import { Platform } from 'react-native';
 import type { Hearing, ListenRequest, SpeechRecognizer } from '../../core/voice/ports';
 import { VOICE_LANGUAGES } from '../../core/voice/voiceLanguages';
-import { restoreAudioSession } from '../audio/audioSession';
+import { whileRecording, type SoundOwnership } from '../audio/audioSession';
 import { recognizeOnce } from './recognizeOnce';
 
-const IOS_OPTIONS: ExpoSpeechRecognitionOptions = {
+const iosOptions = (ownership: SoundOwnership): ExpoSpeechRecognitionOptions => ({
   iosTaskHint: 'search',
   // The library's own mode, `measurement`, makes the music all but inaudible.
   iosCategory: {
     category: 'playAndRecord',
-    categoryOptions: ['defaultToSpeaker', 'allowBluetooth'],
+    categoryOptions: [
+      'defaultToSpeaker',
+      'allowBluetooth',
+      ...(ownership === 'shared' ? (['mixWithOthers'] as const) : []),
+    ],
     mode: 'default',
   },
-};
+});
 
 const systemLanguage = () => getLocales()[0].languageTag;
 
@@ -28,7 +32,10 @@ function closest(tag: string, offered: string[]): string | undefined {
   return preferred.find((other) => offered.includes(other)) ?? offered.find(isSameLanguage);
 }
 
-async function listenOnDeviceFirst(request: ListenRequest): Promise<Hearing> {
+async function listenOnDeviceFirst(
+  request: ListenRequest,
+  options: ExpoSpeechRecognitionOptions,
+): Promise<Hearing> {
   // Some Android recognisers refuse the question, yet recognise.
   const { locales, installedLocales } = await recognition
     .getSupportedLocales({})
@@ -40,7 +47,7 @@ async function listenOnDeviceFirst(request: ListenRequest): Promise<Hearing> {
     const staysOnDevice = Platform.OS === 'android' || installed === systemLanguage();
     const contextualStrings = staysOnDevice ? await request.hints() : undefined;
     const hearing = await recognizeOnce(
-      { ...IOS_OPTIONS, lang: installed, requiresOnDeviceRecognition: true, contextualStrings },
+      { ...options, lang: installed, requiresOnDeviceRecognition: true, contextualStrings },
       request,
     );
     const lacksModel =
@@ -48,12 +55,13 @@ async function listenOnDeviceFirst(request: ListenRequest): Promise<Hearing> {
     if (!lacksModel) return hearing;
   }
   const lang = closest(request.language, locales) ?? request.language;
-  return recognizeOnce({ ...IOS_OPTIONS, lang }, request);
+  return recognizeOnce({ ...options, lang }, request);
 }
 
 export const recognizer: SpeechRecognizer = {
   isAvailable: () => recognition.isRecognitionAvailable(),
   systemLanguage,
+  pausesMusic: Platform.OS === 'android',
 
   async requestPermission() {
     // Asking needs an activity, which Android may have dropped while the screen is off.
@@ -61,12 +69,6 @@ export const recognizer: SpeechRecognizer = {
     return (await recognition.requestPermissionsAsync()).granted;
   },
 
-  async listen(request) {
-    try {
-      return await listenOnDeviceFirst(request);
-    } finally {
-      // iOS is left recording, which keeps Bluetooth at call quality and ends background playback.
-      await restoreAudioSession();
-    }
-  },
+  listen: (request) =>
+    whileRecording((ownership) => listenOnDeviceFirst(request, iosOptions(ownership))),
 };

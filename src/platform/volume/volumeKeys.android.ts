@@ -5,15 +5,23 @@ import { lifecycle } from '../lifecycle';
 import { watchLevel } from './watchLevel';
 
 const USUAL_STEPS = 15;
+const REPEATS_AFTER_MS = 400;
 
 function nativeKeys(native: HandsFreeModule): VolumeKeys {
   return {
     onByDefault: true,
     subscribe(listener) {
+      let wasDown = false;
       const subscriptions = [
-        native.addListener('onVolumeUpKey', ({ timeMs, down, repeatCount }) =>
-          listener({ timeMs, kind: !down ? 'release' : repeatCount > 0 ? 'repeat' : 'press' }),
-        ),
+        native.addListener('onVolumeUpKey', ({ timeMs, downTimeMs, down, repeatCount }) => {
+          // Under a sheet or a dialog only the release arrives.
+          if (!down && !wasDown) {
+            listener({ timeMs: downTimeMs, kind: 'press' });
+            if (timeMs - downTimeMs >= REPEATS_AFTER_MS) listener({ timeMs, kind: 'repeat' });
+          }
+          wasDown = down;
+          listener({ timeMs, kind: !down ? 'release' : repeatCount > 0 ? 'repeat' : 'press' });
+        }),
         native.addListener('onMusicVolume', ({ timeMs, previous, value }) => {
           // On screen the key itself is seen, which also tells it from a slider.
           if (lifecycle.isVisible() || value === previous) return;

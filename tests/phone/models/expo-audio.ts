@@ -1,21 +1,33 @@
 // Files in comments are expo-audio's.
 import type * as Expo from 'expo-audio';
 import { Platform } from 'react-native';
+import { Emitter } from '../../../src/core/emitter';
 import { nativeTimers, onQuit, onReset, phone } from '../support/phone';
 import { PlaylistModel, type PlaylistHost } from '../support/playlistModel';
 
 const TAKE_OVER_MS = 10;
+const HAND_BACK_MS = 200;
 const isAndroid = Platform.OS === 'android';
 
 const lists = new Set<PlaylistModel>();
 let isInterrupted = false;
 let hasService = false;
 
+export const sessionEndings = new Emitter<undefined>();
+
+const isShared = () => audioModel.mode?.interruptionMode === 'mixWithOthers';
+
+/** Any sound stops other apps for good, unless the mode mixes (AudioModule.kt:231, AudioModule.swift:884-891). */
+function takeSound() {
+  if (!isShared()) audioModel.timesOthersWereStopped++;
+}
+
 const host: PlaylistHost = {
   lagMs: 0,
   iosPassesBadFiles: false,
 
   mayPlay(list) {
+    takeSound();
     if (!isAndroid) return true;
     // Off screen, only an app with a playback service is given the sound (AudioModule.kt:268-275).
     if (phone.isLocked() && !hasService) return false;
@@ -50,6 +62,7 @@ export const audioModel = {
   lockScreen: null as PlaylistModel | null,
   /** The names of the short sounds played, oldest first. */
   cues: [] as string[],
+  timesOthersWereStopped: 0,
   listCount: () => lists.size,
 
   sounding: () =>
@@ -69,10 +82,12 @@ export const audioModel = {
   /** AudioModule.kt:175-181, AudioModule.swift:761-773. */
   endInterruption() {
     isInterrupted = false;
-    for (const list of lists) {
-      if (list.interrupted) list.setWantsPlay(true);
-      list.interrupted = false;
-    }
+    nativeTimers.setTimeout(() => {
+      for (const list of lists) {
+        if (list.interrupted) list.setWantsPlay(true);
+        list.interrupted = false;
+      }
+    }, HAND_BACK_MS);
   },
 
   /** Wired or Bluetooth (AudioPlaylist.kt:31, AudioModule.swift:716). */
@@ -90,9 +105,20 @@ export function createAudioPlaylist({ sources = [] }: Expo.AudioPlaylistOptions)
   return list;
 }
 
-export const createAudioPlayer = (source: string): Pick<Expo.AudioPlayer, 'play' | 'release'> => ({
-  play: () => void audioModel.cues.push(source.replace(/^.*\/|\.wav$/g, '')),
-  release: () => undefined,
+export const createAudioPlayer = (
+  source: string,
+): Pick<Expo.AudioPlayer, 'play' | 'seekTo' | 'release'> => ({
+  play() {
+    audioModel.cues.push(source.replace(/^.*\/|\.wav$/g, ''));
+    takeSound();
+    // Android then tells an interrupted list nothing more (AudioModule.kt:253-258).
+    if (isAndroid && !isShared()) for (const list of lists) list.interrupted = false;
+  },
+  seekTo: async () => undefined,
+  // With no player sounding, iOS ends the session (AudioPlayer.swift:535, AudioModule.swift:959-1005).
+  release() {
+    if (!isAndroid && audioModel.sounding().length === 0) sessionEndings.emit(undefined);
+  },
 });
 
 /** A field that is left out goes back to its default (AudioRecords.kt:27, AudioModule.swift:846-856). */
@@ -111,5 +137,5 @@ onQuit(() => {
 onReset(() => {
   Object.assign(host, { lagMs: 0, iosPassesBadFiles: false });
   isInterrupted = false;
-  audioModel.cues = [];
+  Object.assign(audioModel, { cues: [], timesOthersWereStopped: 0 });
 });

@@ -165,6 +165,7 @@ export class File implements Pick<Expo.File, FileMembers | 'write' | 'delete' | 
 }
 
 export const Paths = {
+  join: (...parts: Part[]) => join(parts),
   get document() {
     return new Directory(fileUriOf(documentsPath()));
   },

@@ -11,6 +11,9 @@ export function openLink(url: string) {
   for (const listener of listeners) listener({ url });
 }
 
+/** A link that makes Android build a new activity sends no event (the same file, onCreate). */
+export const openLinkInNewActivity = (url: string) => void (latestUrl = url);
+
 export const getLinkingURL: typeof Library.getLinkingURL = () => latestUrl;
 
 export const clearInitialURL: typeof Library.clearInitialURL = () => void (latestUrl = null);

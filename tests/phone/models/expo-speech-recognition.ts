@@ -3,7 +3,7 @@ import type * as Expo from 'expo-speech-recognition';
 import { Platform } from 'react-native';
 import { handsFreeModel } from '../support/handsFreeModel';
 import { onQuit, onReset, phone } from '../support/phone';
-import { audioModel } from './expo-audio';
+import { audioModel, sessionEndings } from './expo-audio';
 
 type Events = Expo.ExpoSpeechRecognitionNativeEventMap;
 type Module = typeof Expo.ExpoSpeechRecognitionModule;
@@ -86,6 +86,11 @@ export const ExpoSpeechRecognitionModule: Partial<Module> = {
   // ExpoSpeechRecognitionModule.kt:220, ExpoSpeechRecognitionModule.swift:378.
   abort: () => recognitionModel.fail('aborted'),
 };
+
+// Unconfirmed: a recording does not outlive the audio session.
+sessionEndings.subscribe(
+  () => recognitionModel.isListening && recognitionModel.fail('audio-capture'),
+);
 
 onQuit(() => {
   listeners.clear();

@@ -42,6 +42,8 @@ export const fileUriOf = (path: string) =>
 
 /** Decodes exactly once, so an address that was encoded twice, or not at all, finds nothing. */
 export function pathOf(uri: string): string {
+  // Android parses it with java.net.URI (expo-file-system, JavaFile.kt:23).
+  if (/[[\]|^ ]/.test(uri)) throw new Error(`Illegal character in ${uri}`);
   if (uri.startsWith('content://')) {
     const found = [...disk.files].find(([, { media }]) => media && contentUriOf(media.id) === uri);
     return found?.[0] ?? uri;

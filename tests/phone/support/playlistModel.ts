@@ -32,6 +32,7 @@ export class PlaylistModel implements Partial<Omit<Expo.AudioPlaylist, 'addListe
   interrupted = false;
   private state: 'loading' | 'ready' | 'bad' | 'dead' = 'loading';
   private wantsPlay = false;
+  private wasPlaying = false;
   private anchor = { seconds: 0, at: 0 };
   private timer: ReturnType<typeof nativeTimers.setTimeout> | undefined;
   private readonly listeners = new Set<StatusListener>();
@@ -82,6 +83,7 @@ export class PlaylistModel implements Partial<Omit<Expo.AudioPlaylist, 'addListe
     if (wantsPlay === this.wantsPlay) return;
     this.moveTo(this.currentTime);
     this.wantsPlay = wantsPlay;
+    this.wasPlaying &&= wantsPlay;
     if (this.state === 'ready') this.tick();
   }
 
@@ -178,6 +180,7 @@ export class PlaylistModel implements Partial<Omit<Expo.AudioPlaylist, 'addListe
     nativeTimers.clear(this.timer);
     const leftMs = ((this.duration - this.currentTime) * 1000) / this.playbackRate;
     if (this.playing && leftMs < 1) return this.finishItem();
+    this.wasPlaying = this.playing;
     this.report();
     if (this.playing) this.after(Math.min(1000, Math.ceil(leftMs)), () => this.tick());
   }
@@ -197,8 +200,8 @@ export class PlaylistModel implements Partial<Omit<Expo.AudioPlaylist, 'addListe
       trackCount: this.trackCount,
       currentTime: this.currentTime,
       duration: this.duration,
-      // While it buffers, Android reports what it means to do (AudioPlaylist.kt:208-212).
-      playing: isAndroid && isBuffering ? this.wantsPlay : this.playing,
+      // While it buffers, Android reports whether it played before (AudioPlaylist.kt:208-212).
+      playing: isAndroid && isBuffering ? this.wasPlaying : this.playing,
       isBuffering,
       isLoaded: this.state === 'ready',
       playbackRate: this.playbackRate,

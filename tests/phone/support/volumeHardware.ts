@@ -2,19 +2,24 @@ import { Platform } from 'react-native';
 import { Emitter } from '../../../src/core/emitter';
 import { onReset, phone } from './phone';
 
-const initial = () => ({ maxStep: Platform.OS === 'ios' ? 16 : 15, step: 6 });
+const initial = () => ({ maxStep: Platform.OS === 'ios' ? 16 : 15, step: 6, isUnderModal: false });
 
 export const levelChanges = new Emitter<{ previous: number; value: number }>();
-export const keyEvents = new Emitter<{ down: boolean; repeatCount: number }>();
+export const keyEvents = new Emitter<{ down: boolean; repeatCount: number; downTimeMs: number }>();
+
+let downTimeMs = 0;
 
 function keyDown(repeatCount: number) {
-  // An app gets key events only while it is on screen.
-  if (!phone.isLocked()) keyEvents.emit({ down: true, repeatCount });
+  if (repeatCount === 0) downTimeMs = performance.now();
+  // An app gets key events only on screen, and a modal passes on only the release
+  // (react-native, ReactModalHostView.kt:307-331).
+  if (!phone.isLocked() && !volume.isUnderModal)
+    keyEvents.emit({ down: true, repeatCount, downTimeMs });
   volume.set(Math.floor(volume.step) + 1);
 }
 
 function keyUp() {
-  if (!phone.isLocked()) keyEvents.emit({ down: false, repeatCount: 0 });
+  if (!phone.isLocked()) keyEvents.emit({ down: false, repeatCount: 0, downTimeMs });
 }
 
 /** The phone's media volume and its Volume Up button. */

@@ -57,7 +57,7 @@ export function musicSourceContract(create: () => Promise<SourceUnderTest>) {
     });
   });
 
-  test.each(['x%20y', 'No. #1', 'Why?', '100%', 'Ça va 夜', "it's a+b & [c]"])(
+  test.each(['x%20y', 'No. #1', 'Why?', '100%', 'Ça va 夜', "it's a+b & [c] | d^e"])(
     'a folder and a file named "%s" can be read and played',
     async (name) => {
       const { source, put, fetch } = await create();
