@@ -13,17 +13,19 @@ test('the browser’s Back retraces every page, and each page survives a reload'
   await app.button(/^Blue Hour,/).click();
   await app.expectSounding('Blue Hour');
   const press = (name) => () => app.button(name).click();
-  const viaMenu = (entry) => async () => {
-    await app.button('More for Blue Hour').click();
-    await app.button(entry).click();
-  };
+  const viaMenu =
+    (entry, menu = 'More for Blue Hour') =>
+    async () => {
+      await app.button(menu).click();
+      await app.button(entry).click();
+    };
   const walks = [
     [
       ['Run', async () => undefined],
       ['Night Bus', viaMenu('Go to album')],
       ['Neon Orchard', viaMenu('Go to artist')],
       ['Blue Hour', () => openPlayer(app)],
-      ['Blue Hour', press('Hands-busy view')],
+      ['Blue Hour', viaMenu('Hands-busy view', 'Player options')],
     ],
     [
       ['Library', () => app.open('/library/folders')],

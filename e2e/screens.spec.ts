@@ -66,7 +66,7 @@ test('acceptance 8: a favorite from the Player is in Favorites until it is taken
   }
 });
 
-test('speed, lyrics and the hands-busy view are reached from the Player', async ({ app }) => {
+test('speed, lyrics and the hands-busy view are in the Player’s menu', async ({ app }) => {
   await app.startWith();
   await app.playSong('Harbor Lights');
   await openPlayer(app);
@@ -75,6 +75,7 @@ test('speed, lyrics and the hands-busy view are reached from the Player', async 
   await app.page.getByRole('radio', { name: '1.5×' }).click();
   await expect.poll(async () => (await app.sounding())[0]?.rate).toBe(1.5);
 
+  await app.button('Player options').click();
   await app.button('Lyrics').click();
   const line = app.page.getByRole('dialog').getByRole('button').nth(4);
   const before = await secondsOf(app);
@@ -83,6 +84,7 @@ test('speed, lyrics and the hands-busy view are reached from the Player', async 
   expect(await secondsOf(app)).toBeGreaterThan(before + 5);
   await app.button('Close').click();
 
+  await app.button('Player options').click();
   await app.button('Hands-busy view').click();
   await app.page.waitForURL(/hands/);
   await expectAccessible(app.page);

@@ -144,7 +144,9 @@ const player: Tour = async (app, visit) => {
   await peek('sleep timer', /^Sleep timer/, '90 minutes');
   await app.button('Player options').click();
   await peek('speed', /^Speed/, '1.75×');
+  await app.button('Player options').click();
   await peek('no lyrics', 'Lyrics', /has no lyrics/);
+  await app.button('Player options').click();
   await app.button('Hands-busy view').click();
   await app.page.waitForURL(/hands/);
   await visit('hands busy');
@@ -154,6 +156,7 @@ const player: Tour = async (app, visit) => {
   await see('voice reply', '“play harbor lights”');
   await app.page.getByRole('dialog').waitFor({ state: 'detached' });
   await app.button('Back').click();
+  await app.button('Player options').click();
   await peek('lyrics', 'Lyrics', /^A lantern swings/);
   await visit('player');
   await app.button('Close player').click();
@@ -201,6 +204,7 @@ const settings: Tour = async (app, visit) => {
   await app.page.getByRole('searchbox').fill('blue');
   await see('streaming results', 'Blue Static');
   await app.button(/^Blue Static,/).click();
+  await app.button(/^Blue Static,.*Now playing$/).waitFor();
   await openPlayer(app);
   await visit('streaming player');
   await app.button('Player options').click();

@@ -3,13 +3,9 @@ import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { Text } from './Text';
 import { PaletteContext, useColors } from './theme';
-import { dismissToast, registerToastHost, toastStore, type Toast } from './toasts';
+import { dismissToast, registerToastHost, toastStore, type ShownToast } from './toasts';
 import { palettes, radius, size, space } from './tokens';
 import { Button } from './Button';
-
-const SHORTEST_MS = 4000;
-const WITH_ACTION_MS = 8000;
-const READING_MS_PER_LETTER = 70;
 
 /** Shows toasts at a distance from one edge of its parent. */
 export function ToastHost(edge: { top: number } | { bottom: number }) {
@@ -30,19 +26,15 @@ export function ToastHost(edge: { top: number } | { bottom: number }) {
   );
 }
 
-function ToastCard({ id, text, action }: Toast & { id: number }) {
+function ToastCard({ id, text, action, endsAt }: ShownToast) {
   const colors = useColors();
-  const shownMs = Math.max(
-    action ? WITH_ACTION_MS : SHORTEST_MS,
-    text.length * READING_MS_PER_LETTER,
-  );
 
   useEffect(() => {
     // iOS has no live regions.
     if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(text);
-    const timer = setTimeout(() => dismissToast(id), shownMs);
+    const timer = setTimeout(() => dismissToast(id), endsAt - Date.now());
     return () => clearTimeout(timer);
-  }, [id, text, shownMs]);
+  }, [id, text, endsAt]);
 
   return (
     <View style={[styles.card, { backgroundColor: colors.raised }]}>

@@ -126,3 +126,14 @@ test('Recently Played plays a song in the collection that it came from, until it
   await press('button', 'Back');
   await screen.findByText('Songs appear here once you have listened to them.');
 });
+
+test('a toast ends on time, however many sheets open meanwhile', async () => {
+  await openPlaylist();
+  await swipe(screen.getByLabelText(`Move ${A}`), { x: 150 });
+  await screen.findByText('Undo');
+  for (const button of ['Playlist options', 'Close', 'Playlist options']) {
+    await press('button', button);
+    await pass(3000);
+  }
+  expect(screen.queryByText('Undo')).toBeNull();
+});

@@ -1,7 +1,9 @@
 import dayjs from 'dayjs';
+import Car from 'lucide-react-native/icons/car';
 import Disc3 from 'lucide-react-native/icons/disc-3';
 import Gauge from 'lucide-react-native/icons/gauge';
 import ListPlus from 'lucide-react-native/icons/list-plus';
+import MicVocal from 'lucide-react-native/icons/mic-vocal';
 import Moon from 'lucide-react-native/icons/moon';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useState } from 'react';
@@ -67,6 +69,11 @@ export function OptionsSheet({ track, onClose }: { track: Track; onClose: () => 
             />
           )}
           <ActionRow
+            icon={MicVocal}
+            title={words.lyrics}
+            onPress={closing(() => go.player({ show: 'lyrics' }))}
+          />
+          <ActionRow
             opens
             icon={Moon}
             title={words.sleep}
@@ -80,6 +87,7 @@ export function OptionsSheet({ track, onClose }: { track: Track; onClose: () => 
             value={words.times(speed)}
             onPress={() => setPage('speed')}
           />
+          <ActionRow icon={Car} title={words.handsBusy} onPress={closing(go.handsBusy)} />
           {source === 'stream' && <DeviceRow closeMenu={onClose} />}
         </>
       )}

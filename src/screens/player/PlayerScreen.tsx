@@ -1,9 +1,7 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import Car from 'lucide-react-native/icons/car';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import ListMusic from 'lucide-react-native/icons/list-music';
-import MicVocal from 'lucide-react-native/icons/mic-vocal';
 import Repeat from 'lucide-react-native/icons/repeat';
 import Repeat1 from 'lucide-react-native/icons/repeat-1';
 import Shuffle from 'lucide-react-native/icons/shuffle';
@@ -11,6 +9,7 @@ import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
+import { Button } from '../../ui/Button';
 import { IconButton } from '../../ui/IconButton';
 import { strings } from '../../ui/strings';
 import { Text } from '../../ui/Text';
@@ -87,19 +86,11 @@ export function PlayerScreen({ route, navigation }: NativeStackScreenProps<RootR
             />
           </View>
           <View style={[styles.footer, { height: short ? size.row : MICROPHONE.height }]}>
-            <IconButton
+            <Button
               icon={ListMusic}
-              kind="tonal"
               label={words.queue}
               onPress={() => navigation.setParams({ show: 'queue' })}
             />
-            <IconButton
-              icon={MicVocal}
-              kind="tonal"
-              label={words.lyrics}
-              onPress={() => navigation.setParams({ show: 'lyrics' })}
-            />
-            <IconButton icon={Car} kind="tonal" label={words.handsBusy} onPress={go.handsBusy} />
           </View>
         </Stage>
       </SafeAreaView>
@@ -124,6 +115,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.sm,
   },
   line: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
-  footer: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  footer: { flexDirection: 'row', alignItems: 'center' },
   clearOfMicrophone: { marginRight: MICROPHONE.width - space.margin },
 });

@@ -1,4 +1,5 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
+import { useStore } from 'zustand';
 import { ActionRow } from '../../ui/OptionRow';
 import { Section } from '../../ui/Section';
 import { strings } from '../../ui/strings';
@@ -12,7 +13,8 @@ import type { StreamingSearch } from './useStreamingSearch';
 import { Waiting } from './Waiting';
 
 export function StreamingResults({ search }: { search: StreamingSearch }) {
-  const { actions, notices, spotify } = useApp();
+  const { actions, notices, player, spotify } = useApp();
+  const currentUri = useStore(player.store, ({ track }) => track?.uri);
   const openMenu = useSongMenu();
   const { results, problem } = search;
   const words = strings.spotify.search;
@@ -33,6 +35,7 @@ export function StreamingResults({ search }: { search: StreamingSearch }) {
         <TrackRow
           key={result.uri}
           track={{ ...result, source: 'stream', playable: true }}
+          current={result.uri === currentUri}
           onPress={() => notices.watch(play(index))}
           onMenu={() =>
             notices.watch(spotify.keep([result]).then(([track]) => track && openMenu(track)))

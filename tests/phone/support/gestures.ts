@@ -8,6 +8,9 @@ import { pass } from './launch';
 
 const grips = () => screen.getAllByLabelText(/^Move /);
 
+const around = (view, handler: string) =>
+  view.props[handler] ? view : around(view.parent, handler);
+
 /** The titles in the playlist or queue that is open, from the top. */
 export const order = () =>
   grips().map(({ props }) => (props['aria-label'] ?? props.accessibilityLabel).slice(5));
@@ -18,7 +21,7 @@ export async function dragRow(title: string, rows: number, slip = 5) {
   // Nothing is laid out under jest, so each row is told where it lies.
   for (const [index, each] of grips().entries()) {
     const layout = { x: 0, y: index * size.row, width: 390, height: size.row };
-    await fireEvent(each, 'layout', { nativeEvent: { layout } });
+    await fireEvent(around(each, 'onLayout'), 'layout', { nativeEvent: { layout } });
   }
   const finger = createGestureController(getByGestureTestId('reorder'));
   const step = async (move: () => void) => {
@@ -27,7 +30,7 @@ export async function dragRow(title: string, rows: number, slip = 5) {
   };
 
   await step(() => finger.begin({ y: 400, translationY: 0 }));
-  await fireEvent(grip, 'touchStart');
+  await fireEvent(around(grip, 'onTouchStart'), 'touchStart');
   await step(() => finger.activate({ translationY: 0 }));
   const steps = Math.abs(rows) * 4;
   for (let done = 0; done <= steps; done++) {
@@ -38,8 +41,8 @@ export async function dragRow(title: string, rows: number, slip = 5) {
 }
 
 /** Swipes a view, or the nearest one around it that follows a finger. */
-export async function swipe(view, { x = 0, y = 0 }) {
-  while (!view.props.onStartShouldSetResponderCapture) view = view.parent;
+export async function swipe(inside, { x = 0, y = 0 }) {
+  const view = around(inside, 'onStartShouldSetResponderCapture');
   const at = (pageX: number, pageY: number) => ({ nativeEvent: { pageX, pageY } });
   await act(() => {
     view.props.onStartShouldSetResponderCapture(at(200, 200));
