@@ -6,11 +6,11 @@ import { touchDragBy, touchDragTo } from './support/touch';
 
 const TIDES = 'The Paper Lanterns/Tides';
 const [A, B, C, D] = ['Seven Bridges', 'Rain on Glass', 'Walk by the Sea', 'Last Buoy'];
+const FILES = [A, B, C, D].map((title, index) => `${TIDES}/0${index + 5} ${title}.mp3`);
 
 const LISTS = {
   async 'a playlist'(app) {
-    const files = [A, B, C, D].map((title, index) => `${TIDES}/0${index + 5} ${title}.mp3`);
-    await importPlaylist(app, 'Run', files);
+    await importPlaylist(app, 'Run', FILES);
   },
   async 'the queue'(app) {
     await playFromAlbum(app, 'Tides', 'Low Water');
@@ -123,4 +123,33 @@ test('Undo brings a replaced queue back, and its toast covers no control', async
   await app.button('Close').click();
   await app.button('Next').click();
   await app.expectSounding(A);
+});
+
+test('deep in a long list, rows stay put when one goes, and a drag scrolls at the edge', async ({
+  app,
+}) => {
+  const filler = Array(120).fill(`${TIDES}/04 Low Water.mp3`);
+  await importPlaylist(app, 'Long', [...filler, ...FILES, ...filler]);
+  await app.button('Play all').waitFor();
+  const list = app.page.getByTestId('editable-songs');
+  await expect
+    .poll(() => list.evaluate((element) => element.scrollHeight))
+    .toBeGreaterThan(filler.length * 2 * 64);
+  await list.evaluate((element, top) => (element.scrollTop = top), filler.length * 64);
+  const placeOf = async (title) => {
+    await grip(app, title).click({ trial: true });
+    return (await grip(app, title).boundingBox()).y;
+  };
+  const top = await placeOf(A);
+  await touchDragBy(app.button(`${B}, The Paper Lanterns`), { x: 160 });
+  await expect(grip(app, B)).toHaveCount(0);
+  expect([await placeOf(A), await placeOf(C)]).toEqual([top, top + 64]);
+
+  await touchDragTo(grip(app, D), grip(app, A));
+  const named = async () => (await songOrder(app)).filter((title) => title !== 'Low Water');
+  await expect.poll(named).toEqual([D, A, C]);
+  await touchDragBy(grip(app, A), { y: 860 - (await placeOf(A)) }, () =>
+    expect.poll(async () => (await grip(app, D).boundingBox()).y).toBeLessThan(top - 64),
+  );
+  await expect.poll(named).toEqual([D, C, A]);
 });

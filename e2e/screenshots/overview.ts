@@ -16,13 +16,25 @@ async function retake() {
   };
 
   await app.startWith();
+  // Each has to be heard for 10 s before it is in Recently Played.
+  for (const title of ['Kettle On', 'Canción del Faro', 'Blue Hour']) {
+    await app.playSong(title);
+    await tab(app, 'Home');
+    await app.button(new RegExp(`^${title}`)).waitFor();
+  }
   await playFromAlbum(app, 'Tides', 'Harbor Lights');
   await app.expectSounding('Harbor Lights');
+  await app.button('Undo').waitFor({ state: 'detached' });
   await openPlayer(app);
   await seekTo(app, 48);
+  await app.page.emulateMedia({ colorScheme: 'dark' });
   const player = await take();
+  await app.page.emulateMedia({ colorScheme: 'light' });
   await app.button('Close player').click();
   await tab(app, 'Library');
+  // Another list in between puts Albums back at its top.
+  await tab(app, 'Artists');
+  await tab(app, 'Albums');
   const albums = await take();
   await tab(app, 'Home');
   await app.button(/^Harbor Lights/).waitFor();

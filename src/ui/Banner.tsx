@@ -30,7 +30,7 @@ export function Banner({ icon, text, action }: Props) {
 
 const styles = StyleSheet.create({
   banner: {
-    maxWidth: size.column,
+    maxWidth: size.column - space.margin * 2,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',

@@ -22,7 +22,7 @@ export function Section({ title, note, trailing, first, children }: Props) {
         <Text variant="heading" heading={2} style={styles.title}>
           {title}
         </Text>
-        {trailing}
+        {trailing && <View style={styles.trailing}>{trailing}</View>}
       </View>
       {children}
       {note ? (
@@ -45,5 +45,7 @@ const styles = StyleSheet.create({
     marginBottom: space.sm,
   },
   title: { flex: 1 },
+  // A full-size target that makes the line no taller.
+  trailing: { marginVertical: -space.md },
   note: { paddingHorizontal: space.margin, marginTop: space.xs },
 });

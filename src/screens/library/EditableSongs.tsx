@@ -6,11 +6,13 @@ import { Platform, StyleSheet, View } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
 import ReorderableList from 'react-native-reorderable-list';
 import type { Track } from '../../core/library/track';
+import { useRowHeight } from '../../ui/Row';
 import { strings } from '../../ui/strings';
 import { SwipeAway } from '../../ui/SwipeAway';
 import { useColors } from '../../ui/theme';
 import { space } from '../../ui/tokens';
 import { touches } from '../../ui/touches';
+import { useSize } from '../../ui/useSize';
 import { useApp } from '../appContext';
 import { Grip } from './Grip';
 import { SongRow, type SongColumns } from './SongRow';
@@ -88,6 +90,8 @@ function EditableRow({ song, index, list, grip }: RowProps) {
 export function EditableSongs(props: Props) {
   const { items: songs, rescues, grip, listHandlers } = useDragOrder(props.songs, props.onMove);
   const list = { ...props, songs };
+  const rowHeight = useRowHeight();
+  const [header, onHeaderLayout] = useSize();
   // Sideways moves are left to the rows.
   const [pan] = useState(() =>
     Gesture.Pan().activeOffsetY([-4, 4]).failOffsetX([-16, 16]).withTestId('reorder'),
@@ -98,6 +102,7 @@ export function EditableSongs(props: Props) {
     <View {...touches('scroll')} style={styles.fill}>
       <ReorderableList
         {...listHandlers}
+        testID="editable-songs"
         data={songs}
         // @ts-expect-error The list runs on the builder API, whose type has another name in version 3.
         panGesture={pan}
@@ -105,9 +110,15 @@ export function EditableSongs(props: Props) {
         renderItem={({ item, index }) => (
           <EditableRow song={item} index={index} list={list} grip={grip} />
         )}
+        // Without it a long list grows only as fast as its rows can be drawn.
+        getItemLayout={(_, index) => ({
+          index,
+          length: rowHeight,
+          offset: header.height + index * rowHeight,
+        })}
         windowSize={5}
         onEndReached={props.onEndReached}
-        ListHeaderComponent={props.header}
+        ListHeaderComponent={<View onLayout={onHeaderLayout}>{props.header}</View>}
         ListFooterComponent={props.footer}
         contentContainerStyle={styles.content}
       />

@@ -35,8 +35,11 @@ export function useDragOrder<Item extends Entry>(
   if (dropped && dropped.over !== orderOf(stored)) setDropped(null);
   const items = held ?? dropped?.items ?? stored;
 
+  const remount = () => setRescues((count) => count + 1);
+
   function drop({ from, to }: ReorderableListDragEndEvent) {
-    if (overdue.current === null) return;
+    // The report came late after all, and the rows have been shifted again since their rescue.
+    if (overdue.current === null) return remount();
     clearTimeout(overdue.current);
     overdue.current = null;
     setHeld(null);
@@ -57,7 +60,7 @@ export function useDragOrder<Item extends Entry>(
     if (drag.from === drag.to) return setHeld(null);
     // The list reports no drop, and leaves its rows shifted, when one is let go exactly in place.
     overdue.current = setTimeout(() => {
-      setRescues((count) => count + 1);
+      remount();
       drop(drag);
     }, DROP_OVERDUE_MS);
   }

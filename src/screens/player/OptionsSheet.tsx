@@ -44,7 +44,7 @@ export function OptionsSheet({ track, onClose }: { track: Track; onClose: () => 
     <Sheet
       key={page}
       title={words[page]}
-      subtitle={{ options: title, sleep, speed: undefined }[page]}
+      subtitle={page === 'options' ? title : undefined}
       onClose={onClose}
     >
       {page === 'options' && (

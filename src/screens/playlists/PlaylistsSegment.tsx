@@ -7,6 +7,7 @@ import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { useRowHeight } from '../../ui/Row';
 import { strings } from '../../ui/strings';
+import { useIsWide } from '../../ui/theme';
 import { space } from '../../ui/tokens';
 import { useApp } from '../appContext';
 import { PagedRows } from '../library/list/PagedRows';
@@ -19,6 +20,7 @@ import { PlaylistRow } from './PlaylistRow';
 export function PlaylistsSegment(list: SegmentProps<Playlist>) {
   const { playlists } = useApp();
   const go = useGo();
+  const columns = useIsWide() ? 2 : 1;
   const lineHeight = useRowHeight();
   const words = strings.playlists;
   const [naming, setNaming] = useState(false);
@@ -37,7 +39,7 @@ export function PlaylistsSegment(list: SegmentProps<Playlist>) {
       </View>
       <PagedRows
         {...list}
-        grid={() => ({ columns: 1, lineHeight })}
+        grid={() => ({ columns, lineHeight })}
         renderItem={(playlist) => (
           <PlaylistRow playlist={playlist} onPress={() => go.detail('Playlist', playlist.id)} />
         )}

@@ -5,7 +5,7 @@ import { useStore } from 'zustand';
 import { strings } from '../../ui/strings';
 import { Text } from '../../ui/Text';
 import { useColors, useIsShort, useIsWide } from '../../ui/theme';
-import { size, space } from '../../ui/tokens';
+import { radius, size, space } from '../../ui/tokens';
 import { useApp } from '../appContext';
 import { MiniPlayer } from '../player/MiniPlayer';
 import { VoiceButton } from '../voice/VoiceButton';
@@ -56,6 +56,20 @@ export function Frame({ tab, children }: { tab: string; children: ReactNode }) {
         <View style={[styles.above, sides, { paddingBottom: insets.bottom }]}>
           <View style={styles.dock}>
             {!wide && <TabBar current={tab} />}
+            {wide && miniPlayer === null && (
+              <View
+                style={[
+                  styles.dockedMiniPlayer,
+                  styles.besideRail,
+                  styles.idle,
+                  { backgroundColor: colors.raised },
+                ]}
+              >
+                <Text tone="secondary" numberOfLines={1}>
+                  {strings.player.idle}
+                </Text>
+              </View>
+            )}
             {miniPlayer === 'inDock' && (
               <View style={[styles.dockedMiniPlayer, wide && styles.besideRail]}>
                 <MiniPlayer />
@@ -88,6 +102,12 @@ const styles = StyleSheet.create({
   miniPlayer: { marginTop: -MINI_PLAYER_OVERLAP, marginHorizontal: space.sm },
   dockedMiniPlayer: { flex: 1.6, marginHorizontal: space.sm },
   besideRail: { marginLeft: space.xxl, marginRight: space.lg },
+  idle: {
+    height: size.row,
+    justifyContent: 'center',
+    paddingHorizontal: space.margin,
+    borderRadius: radius.lg,
+  },
   dock: {
     height: MICROPHONE.height,
     flexDirection: 'row',

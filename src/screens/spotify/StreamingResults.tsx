@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 import { ActionRow } from '../../ui/OptionRow';
 import { Section } from '../../ui/Section';
 import { strings } from '../../ui/strings';
+import { useIsWide } from '../../ui/theme';
 import { TrackRow } from '../../ui/TrackRow';
 import { useApp } from '../appContext';
 import { SEARCH } from '../library/contexts';
@@ -15,6 +16,7 @@ import { Waiting } from './Waiting';
 export function StreamingResults({ search }: { search: StreamingSearch }) {
   const { actions, notices, player, spotify } = useApp();
   const currentUri = useStore(player.store, ({ track }) => track?.uri);
+  const wide = useIsWide();
   const openMenu = useSongMenu();
   const { results, problem } = search;
   const words = strings.spotify.search;
@@ -26,6 +28,7 @@ export function StreamingResults({ search }: { search: StreamingSearch }) {
 
   return (
     <Section
+      first={wide}
       title={words.title}
       trailing={<SpotifyAttribution track={{ link: null }} />}
       note={search.foundNothing ? words.nothing : undefined}

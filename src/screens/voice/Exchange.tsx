@@ -3,6 +3,7 @@ import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import type { VoiceState } from '../../core/voice/voiceSession';
 import { strings } from '../../ui/strings';
 import { Text } from '../../ui/Text';
+import { useIsShort } from '../../ui/theme';
 import { space } from '../../ui/tokens';
 import { useApp } from '../appContext';
 import { VoiceDial } from './VoiceDial';
@@ -47,6 +48,7 @@ interface LinesProps {
 
 function Lines({ state, above, headline, quiet, children }: LinesProps) {
   const { device } = useApp();
+  const short = useIsShort();
   // Only replies are announced: a screen reader that spoke while listening would be transcribed.
   const isReply = state.phase === 'replied';
   useEffect(() => {
@@ -56,7 +58,7 @@ function Lines({ state, above, headline, quiet, children }: LinesProps) {
 
   return (
     <View style={styles.lines}>
-      <VoiceDial state={state} />
+      {!(short && state.reply?.kind === 'unsure') && <VoiceDial state={state} />}
       <Text tone="secondary" centered numberOfLines={2}>
         {above}
       </Text>

@@ -7,6 +7,7 @@ export const player = {
   playingFrom: 'Playing from',
   onDevice: 'On this device',
   nothing: 'Nothing is playing',
+  idle: 'Choose a song, or press the microphone and ask for one',
   play: 'Play',
   pause: 'Pause',
   next: 'Next',
