@@ -22,7 +22,6 @@ const nativePackages = [
   '@expo',
   '@react-navigation',
   'standard-navigation',
-  '@shopify/flash-list',
 ];
 const transformOnly = (packages) => [`/node_modules/(?!.*(${packages.join('|')}))`];
 
@@ -55,11 +54,7 @@ const phone = (platform) => ({
   testMatch: ['<rootDir>/tests/phone/**/*.test.{ts,tsx}'],
   testPathIgnorePatterns: [`\\.${platform === 'ios' ? 'android' : 'ios'}\\.test\\.`],
   resolver: '<rootDir>/tests/phone/resolver.js',
-  setupFiles: [
-    'react-native-gesture-handler/jestSetup',
-    '@shopify/flash-list/jestSetup',
-    '<rootDir>/tests/phone/setup.ts',
-  ],
+  setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/tests/phone/setup.ts'],
   setupFilesAfterEnv: ['<rootDir>/tests/phone/eachTest.ts'],
   transform: {
     '\\.m?[jt]sx?$': babel(platform),

@@ -50,6 +50,15 @@ test('a swipe removes a row, Undo puts it back, and the menu moves it', async ()
   await expectOrder(B, A, C);
 });
 
+test('the menu is gone while the share sheet is open', async () => {
+  const app = await openPlaylist();
+  const sharing = jest.spyOn(app.playlistFiles, 'export').mockReturnValue(new Promise(() => {}));
+  await press('button', 'Playlist options');
+  await press('button', /^Export/);
+  expect(sharing).toHaveBeenCalled();
+  expect(screen.queryByText('Rename')).toBeNull();
+});
+
 test('a refused name says why and stays in the field', async () => {
   const app = await openPlaylist();
   await act(() => app.playlists.create('Walk'));

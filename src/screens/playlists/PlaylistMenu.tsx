@@ -20,8 +20,11 @@ export function PlaylistMenu({ playlist: { id, name, entryCount } }: { playlist:
   const [shown, setShown] = useState<'menu' | 'rename' | 'delete' | null>(null);
   const close = () => setShown(null);
 
-  // iOS cannot open its share sheet over a modal that is closing, so the menu closes afterwards.
-  const exportFile = () => notices.watch(playlistFiles.export(id).finally(close));
+  const exportFile = () => {
+    // On iOS the menu lies above the whole window, and would cover the share sheet.
+    close();
+    notices.watch(playlistFiles.export(id));
+  };
   const deletePlaylist = () => {
     close();
     notices.watch(playlists.delete(id).then(go.back));
