@@ -38,6 +38,11 @@ export function useRowHeight(): number {
 export function Row(props: RowProps) {
   const { title, subtitle, tone = 'text', mark, column, aside, trailing } = props;
   const height = useRowHeight();
+  const titleText = (
+    <Text variant="row" tone={tone} numberOfLines={1} style={styles.title}>
+      {title}
+    </Text>
+  );
   return (
     <View style={[styles.row, { height }]}>
       <Touchable
@@ -48,12 +53,14 @@ export function Row(props: RowProps) {
       >
         {props.leading}
         <View style={styles.lines}>
-          <View style={styles.titleLine}>
-            {mark && <Icon icon={mark} size={16} tone={tone} />}
-            <Text variant="row" tone={tone} numberOfLines={1} style={styles.title}>
-              {title}
-            </Text>
-          </View>
+          {mark ? (
+            <View style={styles.titleLine}>
+              <Icon icon={mark} size={16} tone={tone} />
+              {titleText}
+            </View>
+          ) : (
+            titleText
+          )}
           {subtitle ? (
             <Text variant="detail" tone="secondary" numberOfLines={1}>
               {subtitle}

@@ -1,9 +1,8 @@
 import AudioLines from 'lucide-react-native/icons/audio-lines';
 import Ban from 'lucide-react-native/icons/ban';
-import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import type { Track } from '../core/library/track';
 import { Cover } from './Cover';
-import { IconButton } from './IconButton';
+import { MoreButton } from './MoreButton';
 import { Row, type RowProps } from './Row';
 import { SpotifyMark } from './SpotifyMark';
 import { strings } from './strings';
@@ -34,17 +33,7 @@ export function TrackRow({ track, current, onMenu, ...row }: TrackRowProps) {
       badge={track.source === 'stream' && <SpotifyMark />}
       column={row.column}
       aside={row.aside}
-      trailing={
-        row.trailing ??
-        (onMenu && (
-          <IconButton
-            icon={EllipsisVertical}
-            tone="secondary"
-            label={moreFor(title)}
-            onPress={onMenu}
-          />
-        ))
-      }
+      trailing={row.trailing ?? (onMenu && <MoreButton label={moreFor(title)} onPress={onMenu} />)}
       onPress={row.onPress}
       onLongPress={onMenu}
     />

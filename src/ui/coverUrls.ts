@@ -1,26 +1,56 @@
 import { createContext, startTransition, use, useEffect, useState } from 'react';
-import type { CoverStore } from '../core/library/coverStore';
+import { isRemoteArtwork, type CoverStore } from '../core/library/coverStore';
 
-export const CoversContext = createContext<Pick<CoverStore, 'urlOf'> | null>(null);
+/** Remembers where covers are, so that one that was found before is there in the first drawing. */
+export function createCoverUrls(covers: Pick<CoverStore, 'urlOf'>) {
+  const known = new Map<string, string>();
+  const pending = new Map<string, Promise<string | null>>();
+  async function find(artwork: string) {
+    const url = await covers.urlOf(artwork).catch(() => null);
+    pending.delete(artwork);
+    // Whether a streaming cover may be fetched depends on the account.
+    if (url !== null && !isRemoteArtwork(artwork)) known.set(artwork, url);
+    return url;
+  }
+  return {
+    known: (artwork: string) => known.get(artwork),
+    async lookUp(artwork: string): Promise<string | null> {
+      if (!known.has(artwork) && !pending.has(artwork)) pending.set(artwork, find(artwork));
+      return known.get(artwork) ?? (await pending.get(artwork)) ?? null;
+    },
+  };
+}
+
+export const CoversContext = createContext<ReturnType<typeof createCoverUrls> | null>(null);
 
 /** Undefined while it is being looked up; null when there is no picture. */
 export function useCoverUrl(artwork: string | null): string | null | undefined {
   const covers = use(CoversContext);
   const [found, setFound] = useState<{ artwork: string; url: string | null }>();
+  const known = artwork === null || !covers ? null : covers.known(artwork);
 
   useEffect(() => {
-    if (artwork === null || !covers) return;
+    if (artwork === null || known !== undefined) return;
     let wanted = true;
-    covers
-      .urlOf(artwork)
-      .catch(() => null)
+    void covers
+      ?.lookUp(artwork)
       // As a transition, so that covers never hold up scrolling.
       .then((url) => wanted && startTransition(() => setFound({ artwork, url })));
     return () => {
       wanted = false;
     };
-  }, [covers, artwork]);
+  }, [covers, artwork, known]);
 
-  if (artwork === null || !covers) return null;
-  return found?.artwork === artwork ? found.url : undefined;
+  return found?.artwork === artwork ? found.url : known;
+}
+
+/** Looks up the covers of items that are about to be drawn. */
+export function useCoversAhead(items: unknown[]) {
+  const covers = use(CoversContext);
+  useEffect(() => {
+    for (const item of items) {
+      if (item instanceof Object && 'artwork' in item && typeof item.artwork === 'string')
+        void covers?.lookUp(item.artwork);
+    }
+  }, [covers, items]);
 }

@@ -1,8 +1,9 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
-import { CoversContext } from '../../ui/coverUrls';
+import { CoversContext, createCoverUrls } from '../../ui/coverUrls';
 import { strings } from '../../ui/strings';
 import { useColors } from '../../ui/theme';
 import { ToastHost } from '../../ui/ToastHost';
@@ -31,10 +32,11 @@ export function Shell() {
   const dockHeight = useDockHeight();
   const { covers, settings } = useApp();
   const onboarded = useStore(settings.store, (values) => values.onboarded);
+  const [coverUrls] = useState(() => createCoverUrls(covers));
   useNoticeToasts();
   return (
     <View role="main" style={[styles.shell, { backgroundColor: background }]}>
-      <CoversContext value={covers}>
+      <CoversContext value={coverUrls}>
         <NavigationContainer
           linking={linking}
           documentTitle={{ formatter: windowTitle }}

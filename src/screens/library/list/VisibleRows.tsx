@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useCoversAhead } from '../../../ui/coverUrls';
 import type { Snapshot } from './listSource';
 import { usePages } from './usePages';
 
@@ -19,6 +20,7 @@ export type RenderItem<Item> = (
 
 /** Drawn beyond each end of the window, so that ordinary scrolling never shows a gap. */
 const OVERSCAN = 256;
+const LINES_AHEAD = 6;
 
 interface Props<Item> {
   snapshot: Snapshot<Item>;
@@ -34,7 +36,9 @@ export function VisibleRows<Item>({ snapshot, grid, topLine, renderItem }: Props
   const lines = Math.ceil(snapshot.count / columns);
   const from = Math.max(0, Math.min(topLine, lines) - Math.ceil(OVERSCAN / lineHeight)) * columns;
   const to = Math.min(snapshot.count, (topLine + Math.ceil(height / lineHeight) + 1) * columns);
-  const items = usePages(snapshot, from, to);
+  const read = usePages(snapshot, from, Math.min(snapshot.count, to + LINES_AHEAD * columns));
+  const items = read.slice(0, Math.max(0, to - from));
+  useCoversAhead(read.slice(items.length));
   return (
     <View style={{ height: lines * lineHeight, marginHorizontal: margin }}>
       {items.map(
@@ -75,4 +79,7 @@ function Cell<Item>(props: Grid & { item: Item; index: number; renderItem: Rende
   );
 }
 
-const styles = StyleSheet.create({ cell: { position: 'absolute' } });
+const styles = StyleSheet.create({
+  // A browser then lays out a new cell without looking at the others.
+  cell: { position: 'absolute', ...Platform.select({ web: { contain: 'strict' } }) },
+});
