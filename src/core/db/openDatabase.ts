@@ -4,11 +4,12 @@ import { StorageError } from './storageProblem';
 
 // The browser's build has no WAL and keeps its rollback journal. Neither it nor Android has a
 // folder for temporary files. A change that is shown as done must outlast a flat battery.
+// The cache, in KB, holds the tracks of a 50,000-song library.
 const CONNECTION_SETTINGS = `
   PRAGMA journal_mode = WAL;
   PRAGMA synchronous = FULL;
   PRAGMA temp_store = MEMORY;
-  PRAGMA cache_size = -16000;
+  PRAGMA cache_size = -32000;
   PRAGMA foreign_keys = ON`;
 
 /** Brings the schema up to date. A file that is damaged or too new is closed untouched. */

@@ -105,10 +105,11 @@ export function sqlList<Row, Item>(
     sections: async () => (query.sortKey ? readSections(db, query) : []),
     async page(offset, limit) {
       const [first, rest] = split(query);
-      if (!rest) return (await readRows(first, offset, limit)).map(toItem);
-      const past = offset - (await countRows(db, first));
-      const rows = past < 0 ? await readRows(first, offset, limit) : [];
-      rows.push(...(await readRows(rest, Math.max(0, past), limit - rows.length)));
+      const rows = await readRows(first, offset, limit);
+      if (rest && rows.length < limit) {
+        const past = rows.length > 0 ? 0 : offset - (await countRows(db, first));
+        rows.push(...(await readRows(rest, past, limit - rows.length)));
+      }
       return rows.map(toItem);
     },
   };

@@ -5,7 +5,6 @@ import type { SongIdentity } from '../relink';
 import { albumGroupsOf, regroupAlbums } from '../store/albums';
 import { IN_JSON, insertRows } from '../store/jsonRows';
 import type { TrackId } from '../track';
-import type { Pace } from './pace';
 import type { Reading } from './songReader';
 
 const ROWS_PER_READ = 2000;
@@ -16,6 +15,8 @@ export interface KnownSong {
   uri: string;
   stamp: string | null;
   present: boolean;
+  /** The scan under way has met its file. */
+  listed: boolean;
 }
 
 export interface StoredProblem {
@@ -27,20 +28,27 @@ export interface StoredProblem {
 export type StoredIdentity = SongIdentity & { id: TrackId };
 
 /** Every local song, missing ones included, oldest first. */
-export async function readKnownSongs(db: Database, pace: Pace): Promise<KnownSong[]> {
-  const songs: KnownSong[] = [];
-  for (;;) {
+export async function readKnownSongs(db: Database, take: (part: KnownSong[]) => Promise<void>) {
+  for (let lastId = 0; ;) {
     const part = await db.first<{ rows: string }>(
       `SELECT json_group_array(json_array(id, coalesce(path, ''), uri, stamp, present)) AS rows
        FROM (SELECT * FROM tracks WHERE id > ? AND source = 'local' ORDER BY id LIMIT ?)`,
-      [songs.at(-1)?.id ?? 0, ROWS_PER_READ],
+      [lastId, ROWS_PER_READ],
     );
     const rows: [TrackId, string, string, string | null, number][] = JSON.parse(part?.rows ?? '[]');
-    for (const [id, path, uri, stamp, present] of rows) {
-      songs.push({ id, path, uri, stamp, present: present === 1 });
-    }
-    if (rows.length < ROWS_PER_READ) return songs;
-    await pace.breathe();
+    // By index, because taking an array apart runs its iterator, which is slow without a JIT.
+    await take(
+      rows.map((row) => ({
+        id: row[0],
+        path: row[1],
+        uri: row[2],
+        stamp: row[3],
+        present: row[4] === 1,
+        listed: false,
+      })),
+    );
+    if (rows.length < ROWS_PER_READ) return;
+    lastId = rows.at(-1)?.[0] ?? lastId;
   }
 }
 

@@ -69,7 +69,11 @@ export class Scan {
 
   async run(): Promise<ScanResult> {
     const { db } = this.deps;
-    const survey = new Survey(await readKnownSongs(db, this.pace), await readStoredProblems(db));
+    const survey = new Survey(await readStoredProblems(db));
+    await readKnownSongs(db, (songs) => {
+      survey.know(songs);
+      return this.pace.breathe();
+    });
     await this.list(survey);
     await this.pace.inParts(survey.returned, ROWS_PER_UPDATE, (songs) =>
       db.write(['library'], (tx) => markPresent(tx, songs)),

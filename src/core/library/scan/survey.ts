@@ -19,18 +19,23 @@ export class Survey {
   private readonly songAt = new Map<string, KnownSong>();
   private readonly songWithUri = new Map<string, KnownSong>();
   private readonly problemAt: Map<string, StoredProblem>;
-  private readonly listed = new Set<string>();
+  private readonly songs: KnownSong[] = [];
+  /** Listed paths that no song has. A song itself is marked, which spares a set of every path. */
+  private readonly otherPaths = new Set<string>();
+  private listedCount = 0;
 
-  constructor(
-    private readonly songs: KnownSong[],
-    problems: StoredProblem[],
-  ) {
-    // Several songs may have had one path. It belongs to the one that is present, or the latest.
+  constructor(problems: StoredProblem[]) {
+    this.problemAt = new Map(problems.map((problem) => [problem.path, problem]));
+  }
+
+  /** Before the listing begins, oldest first. */
+  know(songs: KnownSong[]): void {
     for (const song of songs) {
+      this.songs.push(song);
+      // Several songs may have had one path. It belongs to the one that is present, or the latest.
       if (song.present || !this.songAt.get(song.path)?.present) this.songAt.set(song.path, song);
       if (song.uri !== song.path) this.songWithUri.set(song.uri, song);
     }
-    this.problemAt = new Map(problems.map((problem) => [problem.path, problem]));
   }
 
   get isFirstScan(): boolean {
@@ -39,9 +44,11 @@ export class Survey {
 
   add(files: ListedFile[]): void {
     for (const file of files) {
-      if (this.listed.has(file.path)) continue;
-      this.listed.add(file.path);
       const song = this.songAt.get(file.path);
+      if (song ? song.listed : this.otherPaths.has(file.path)) continue;
+      if (song) song.listed = true;
+      else this.otherPaths.add(file.path);
+      this.listedCount++;
       const problem = this.problemAt.get(file.path);
       if (file.stamp === null || problem?.reason === 'unreadable') {
         this.toRead.push(file);
@@ -51,7 +58,7 @@ export class Survey {
         this.toRead.push(file);
       }
     }
-    if (this.listed.size > LIMITS.audioFiles) throw new ScanStopped('tooManyFiles');
+    if (this.listedCount > LIMITS.audioFiles) throw new ScanStopped('tooManyFiles');
   }
 
   idAt(path: string): TrackId | undefined {
@@ -71,13 +78,14 @@ export class Survey {
   goneSongs(): KnownSong[] {
     return this.songs.filter(
       (song) =>
-        !(this.listed.has(song.path) && this.songAt.get(song.path) === song) &&
-        !this.skippedFolders.some(({ path }) => song.path.startsWith(`${path}/`)),
+        !song.listed && !this.skippedFolders.some(({ path }) => song.path.startsWith(`${path}/`)),
     );
   }
 
   goneProblems(): string[] {
-    return [...this.problemAt.keys()].filter((path) => !this.listed.has(path));
+    return [...this.problemAt.keys()].filter(
+      (path) => !this.songAt.get(path)?.listed && !this.otherPaths.has(path),
+    );
   }
 
   private isKnownToBeNoSong({ path, stamp }: ListedFile): boolean {
