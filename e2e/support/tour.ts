@@ -1,3 +1,6 @@
+import { expect, test } from '@playwright/test';
+import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
 import { SpotifyStandIn } from '../../tools/spotify-stand-in/standIn';
 import type { BrowserApp } from './browserApp';
 import { startWithSilentMusic } from './silentMusic';
@@ -129,6 +132,8 @@ const playlists: Tour = async (app, visit) => {
 
   await open('playlist', /, 3 songs$/, /^Playlist ·/);
   await open('playlist menu', 'Playlist options', 'Rename');
+  await peek('rename', 'Rename', 'Rename playlist');
+  await app.button('Playlist options').click();
   await peek('delete playlist', 'Delete playlist', 'Its songs stay in your library.');
 };
 
@@ -214,5 +219,74 @@ const settings: Tour = async (app, visit) => {
   await standIn.close();
 };
 
+/** Runs in the page. It overwrites the start of the database, which follows the pool's own header. */
+async function damageDatabase() {
+  const pool = await (await navigator.storage.getDirectory()).getDirectoryHandle('expo-sqlite');
+  for await (const handle of pool.values()) {
+    if (!(await (await handle.getFile()).slice(0, 512).text()).includes('music.db\0')) continue;
+    const file = await handle.createWritable({ keepExistingData: true });
+    await file.write({ type: 'write', position: 4096, data: 'x'.repeat(100) });
+    await file.close();
+  }
+}
+
+const mishaps: Tour = async (app, visit) => {
+  const { see, open, peek, close } = guide(app, visit);
+  await startWithSilentMusic(app, AWKWARD);
+  await importPlaylist(app, 'Empty', []);
+  await see('import refused', 'Nothing was imported');
+  await close();
+  await importPlaylist(app, 'Drive', ['odd/long.mp3']);
+  await app.page.getByText(/^Playlist ·/).waitFor();
+
+  const folder = test.info().outputPath('broken');
+  mkdirSync(folder);
+  writeFileSync(path.join(folder, `${LONG}.mp3`), '<html>');
+  await app.addFiles(folder);
+  await app.open('/settings');
+  await peek('scan problems', /^Files with problems/, /holds no audio/);
+
+  const download = app.page.waitForEvent('download');
+  await app.button(/^Back up/).click();
+  const backup = readFileSync(await (await download).path());
+  const restore = async (buffer: Buffer) => {
+    const chooser = app.page.waitForEvent('filechooser');
+    await app.button(/^Restore from/).click();
+    await (await chooser).setFiles({ name: 'backup.json', mimeType: 'application/json', buffer });
+  };
+  await restore(backup.subarray(0, 100));
+  await see('restore refused', 'Nothing was restored');
+  await close();
+
+  await app.page.goto('/blank');
+  // The file is the app's until its worker has ended.
+  await expect(() => app.page.evaluate(damageDatabase)).toPass();
+  await app.open('/settings');
+  await see('damaged data', 'Your saved data is damaged');
+  await open('repaired', 'Repair', 'Repair finished');
+  await app.button('Continue').click();
+  await see('start after repair', /holds no audio/);
+  const toast = (await app.page.getByText(/holds no audio/).boundingBox())!;
+  const button = (await app.button('Choose a music folder').boundingBox())!;
+  expect(toast.y + toast.height).toBeLessThan(button.y);
+  await app.button('Not now').click();
+  await app.page.getByText('Say what you want to hear').waitFor();
+  await app.button('Not now').click();
+  await app.button(/^Restore from/).waitFor();
+  await restore(backup);
+  await see('restored', 'Backup restored');
+  await close();
+  await tab(app, 'Library');
+  await tab(app, 'Playlists');
+  await app.button('Drive, 1 song').waitFor();
+};
+
 /** Between them they reach every page and every kind of sheet and dialog, with long and right-to-left names. */
-export const TOURS = { 'with no music': withNoMusic, library, playlists, player, settings };
+export const TOURS = {
+  'with no music': withNoMusic,
+  library,
+  playlists,
+  player,
+  settings,
+  mishaps,
+};

@@ -36,17 +36,14 @@ export function OptionsSheet({ track, onClose }: { track: Track; onClose: () => 
   };
   const untimed = atEndOfSong ? words.endOfSong : words.sleepOff;
   const sleep = endsAt === null ? untimed : words.sleepUntil(dayjs(endsAt).format('HH:mm'));
+  const isTimed = endsAt !== null || atEndOfSong;
+  const subtitles = { options: title, sleep: isTimed ? sleep : undefined, speed: undefined };
 
   if (page === 'playlists')
     return <AddToPlaylistSheet trackIds={[id]} subtitle={title} onClose={onClose} />;
   return (
     // Each page is a sheet of its own, so that the focus moves into it.
-    <Sheet
-      key={page}
-      title={words[page]}
-      subtitle={page === 'options' ? title : undefined}
-      onClose={onClose}
-    >
+    <Sheet key={page} title={words[page]} subtitle={subtitles[page]} onClose={onClose}>
       {page === 'options' && (
         <>
           <ActionRow
@@ -93,7 +90,9 @@ export function OptionsSheet({ track, onClose }: { track: Track; onClose: () => 
       )}
       {page === 'sleep' && (
         <>
-          <ActionRow title={words.sleepOff} onPress={closing(() => sleepTimer.cancel())} />
+          {isTimed && (
+            <ActionRow title={words.sleepOff} onPress={closing(() => sleepTimer.cancel())} />
+          )}
           <ActionRow
             title={words.endOfSong}
             onPress={closing(() => sleepTimer.start('endOfSong'))}

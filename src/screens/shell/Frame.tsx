@@ -5,7 +5,7 @@ import { useStore } from 'zustand';
 import { strings } from '../../ui/strings';
 import { Text } from '../../ui/Text';
 import { useColors, useIsShort, useIsWide } from '../../ui/theme';
-import { radius, size, space } from '../../ui/tokens';
+import { size, space } from '../../ui/tokens';
 import { useApp } from '../appContext';
 import { MiniPlayer } from '../player/MiniPlayer';
 import { VoiceButton } from '../voice/VoiceButton';
@@ -57,18 +57,9 @@ export function Frame({ tab, children }: { tab: string; children: ReactNode }) {
           <View style={styles.dock}>
             {!wide && <TabBar current={tab} />}
             {wide && miniPlayer === null && (
-              <View
-                style={[
-                  styles.dockedMiniPlayer,
-                  styles.besideRail,
-                  styles.idle,
-                  { backgroundColor: colors.raised },
-                ]}
-              >
-                <Text tone="secondary" numberOfLines={1}>
-                  {strings.player.idle}
-                </Text>
-              </View>
+              <Text tone="secondary" numberOfLines={1} style={[styles.besideRail, styles.idle]}>
+                {strings.player.idle}
+              </Text>
             )}
             {miniPlayer === 'inDock' && (
               <View style={[styles.dockedMiniPlayer, wide && styles.besideRail]}>
@@ -102,12 +93,7 @@ const styles = StyleSheet.create({
   miniPlayer: { marginTop: -MINI_PLAYER_OVERLAP, marginHorizontal: space.sm },
   dockedMiniPlayer: { flex: 1.6, marginHorizontal: space.sm },
   besideRail: { marginLeft: space.xxl, marginRight: space.lg },
-  idle: {
-    height: size.row,
-    justifyContent: 'center',
-    paddingHorizontal: space.margin,
-    borderRadius: radius.lg,
-  },
+  idle: { flex: 1, textAlign: 'right' },
   dock: {
     height: MICROPHONE.height,
     flexDirection: 'row',

@@ -48,7 +48,12 @@ export function Shell() {
           <GlobalCommands />
         </NavigationContainer>
       </CoversContext>
-      <ToastHost bottom={insets.bottom + dockHeight + space.sm} />
+      {/* Onboarding has its buttons where toasts otherwise show. */}
+      {onboarded ? (
+        <ToastHost bottom={insets.bottom + dockHeight + space.sm} />
+      ) : (
+        <ToastHost top={insets.top + space.xs} />
+      )}
     </View>
   );
 }

@@ -108,7 +108,7 @@ export const search = {
   prompt: 'Find anything in your music',
   promptHint: 'Type a name, or press the microphone and say “find” and a name.',
   nothingFor: (text: string) => `Nothing matches “${text}”`,
-  nothingHint: 'Try fewer words.',
+  nothingHint: 'Check the spelling, or try fewer words.',
   failed: 'The search could not be run',
   showAll: (count: number) => `Show all ${counted(count, 'result')}`,
 };

@@ -116,7 +116,9 @@ export const startup = {
   repair: 'Repair',
   repaired: 'Repair finished',
   rescued: ({ playlists, favorites }: RestoreSummary) =>
-    `Rescued ${counted(playlists, 'playlist')} and ${counted(favorites, 'favorite')}. Their songs return with the next scan. If anything is missing, restore a backup in Settings.`,
+    playlists + favorites === 0
+      ? 'No playlist or favorite was found in the damaged file. If you have a backup, restore it in Settings.'
+      : `Rescued ${counted(playlists, 'playlist')} and ${counted(favorites, 'favorite')}. Their songs return with the next scan. If anything is missing, restore a backup in Settings.`,
   continue: 'Continue',
 };
 
