@@ -63,7 +63,7 @@ export function nodeFolderSource(root: string): MusicSource {
       return walkFolders(async (folder) => entriesOf(folder, visited), listing);
     },
     async read({ uri }) {
-      const descriptor = openOrExplain(path.join(root, uri));
+      const descriptor = openOrExplain(root + path.sep + uri);
       return {
         size: fstatSync(descriptor).size,
         async read(position, length) {

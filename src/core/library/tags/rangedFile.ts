@@ -37,10 +37,15 @@ export class RangedFile {
 
   /** As much of a Blob as music-metadata uses, of the file as it would be after the cut. */
   asBlob(type: string, cut: Cut): Blob {
+    const cutBytes = cut.end - cut.start;
     const slice = (start: number, end: number) => ({
-      arrayBuffer: () => this.copy(start, end, cut),
+      arrayBuffer: () => {
+        // Most reads are a few bytes of a kept block, past the cut.
+        const kept = start >= cut.start && this.kept(start + cutBytes, end + cutBytes);
+        return kept ? Promise.resolve(new Uint8Array(kept).buffer) : this.copy(start, end, cut);
+      },
     });
-    return { size: this.size - (cut.end - cut.start), type, slice } as Blob;
+    return { size: this.size - cutBytes, type, slice } as Blob;
   }
 
   private async copy(start: number, end: number, cut: Cut): Promise<ArrayBuffer> {
@@ -62,12 +67,8 @@ export class RangedFile {
 
   private kept(start: number, end: number): Uint8Array | null {
     if (end <= start) return NO_BYTES;
-    for (const block of this.blocks) {
-      if (block.start <= start && end <= block.end) {
-        return block.bytes.subarray(start - block.start, end - block.start);
-      }
-    }
-    return null;
+    const block = this.blocks.find((it) => it.start <= start && end <= it.end);
+    return block ? block.bytes.subarray(start - block.start, end - block.start) : null;
   }
 
   private async load(wantedStart: number, wantedEnd: number) {
