@@ -6,6 +6,7 @@ import { IconButton } from './IconButton';
 import { strings } from './strings';
 import { Text } from './Text';
 import { useColors, useIsWide } from './theme';
+import { TitleBar } from './TitleBar';
 import { size, space } from './tokens';
 
 interface Props {
@@ -38,7 +39,7 @@ export function Screen({ title, onBack, actions, scroll, centered, children }: P
         },
       ]}
     >
-      <View style={styles.bar}>
+      <TitleBar>
         {onBack && <IconButton icon={ArrowLeft} label={strings.common.back} onPress={onBack} />}
         <View style={[styles.title, !onBack && styles.firstInBar]}>
           {title !== undefined && (
@@ -53,7 +54,7 @@ export function Screen({ title, onBack, actions, scroll, centered, children }: P
           )}
         </View>
         {actions}
-      </View>
+      </TitleBar>
       {scroll ? (
         <ScrollView
           automaticallyAdjustKeyboardInsets
@@ -75,12 +76,6 @@ export function Screen({ title, onBack, actions, scroll, centered, children }: P
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  bar: {
-    minHeight: size.row,
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingHorizontal: space.sm,
-  },
   title: { flex: 1, paddingRight: space.md },
   firstInBar: { paddingLeft: space.md },
   centered: { alignSelf: 'center' },

@@ -14,6 +14,7 @@ import { IconButton } from '../../ui/IconButton';
 import { strings } from '../../ui/strings';
 import { Text } from '../../ui/Text';
 import { useColors, useIsShort } from '../../ui/theme';
+import { TitleBar } from '../../ui/TitleBar';
 import { size, space } from '../../ui/tokens';
 import { useApp } from '../appContext';
 import { MICROPHONE, MicrophoneSpot } from '../shell/MicrophoneSpot';
@@ -47,7 +48,7 @@ export function PlayerScreen({ route, navigation }: NativeStackScreenProps<RootR
   return (
     <View style={[styles.fill, { backgroundColor: background }]}>
       <SafeAreaView style={styles.fill}>
-        <View style={styles.bar}>
+        <TitleBar>
           <IconButton icon={ChevronDown} label={words.close} onPress={go.back} />
           <View style={styles.fill}>
             <Text variant="caption" tone="secondary" centered>
@@ -58,7 +59,7 @@ export function PlayerScreen({ route, navigation }: NativeStackScreenProps<RootR
             </Text>
           </View>
           <IconButton icon={Ellipsis} label={words.options} onPress={() => setShowsOptions(true)} />
-        </View>
+        </TitleBar>
         <Stage track={track}>
           <SongTitle track={track} lines={short ? 1 : 2} />
           <SeekBar />
@@ -108,12 +109,6 @@ export function PlayerScreen({ route, navigation }: NativeStackScreenProps<RootR
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  bar: {
-    minHeight: size.row,
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingHorizontal: space.sm,
-  },
   line: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   footer: { flexDirection: 'row', alignItems: 'center' },
   clearOfMicrophone: { marginRight: MICROPHONE.width - space.margin },
