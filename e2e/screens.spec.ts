@@ -1,4 +1,7 @@
-import { openPlayer, songOrder, secondsOf, tab } from './support/steps';
+import { writeFileSync } from 'node:fs';
+import path from 'node:path';
+import { writeSongs } from '../tools/sample-music/index.mjs';
+import { openPlayer, seekTo, songOrder, secondsOf, tab } from './support/steps';
 import { expect, expectAccessible, test } from './support/test';
 import { touchDragTo } from './support/touch';
 
@@ -90,4 +93,78 @@ test('speed, lyrics and the hands-busy view are in the Player’s menu', async (
   await expectAccessible(app.page);
   await app.button('Pause').click();
   await app.expectSilence();
+});
+
+test('lyrics from an .lrc file open at the line being sung, and follow the song', async ({
+  app,
+}, info) => {
+  const folder = info.outputPath('music');
+  writeSongs(folder, [{ path: 'Ballad.mp3', title: 'Ballad', seconds: 200 }]);
+  const lines = Array.from(
+    { length: 59 },
+    (_, at) => `[00:${`${at}`.padStart(2, '0')}.00]Line ${at}`,
+  );
+  writeFileSync(path.join(folder, 'Ballad.lrc'), lines.join('\n'));
+  await app.startWith(folder);
+  await app.playSong('Ballad');
+  await openPlayer(app);
+  await seekTo(app, 30);
+  await app.button('Pause').click();
+  await app.button('Player options').click();
+  await app.button('Lyrics').click();
+  const sung = app.page.getByRole('dialog').locator('[aria-current=true]');
+  await expect(sung).toHaveText(/^Line (29|3\d)$/);
+  await expect(sung).toBeInViewport();
+
+  await app.button('Line 55').click();
+  await app.button('Close').click();
+  await app.button('Play').click();
+  await app.button('Player options').click();
+  await app.button('Lyrics').click();
+  await expect(sung).toHaveText('Line 58');
+  await expect(sung).toBeInViewport();
+});
+
+test('the hands-busy view keeps the screen on, and its buttons are huge either way up', async ({
+  app,
+}) => {
+  await app.context.addInitScript(() => {
+    const request = navigator.wakeLock.request.bind(navigator.wakeLock);
+    navigator.wakeLock.request = async (type) => (window.screenLock = await request(type));
+  });
+  const isHeld = () => app.page.evaluate(() => window.screenLock?.released === false);
+  await app.startWith();
+  await app.playSong('Harbor Lights');
+  await openPlayer(app);
+  await app.button('Player options').click();
+  await app.button('Hands-busy view').click();
+  await expect.poll(isHeld).toBe(true);
+
+  for (const [width, height] of [
+    [360, 640],
+    [640, 360],
+  ]) {
+    await app.page.setViewportSize({ width, height });
+    for (const name of ['Previous', 'Pause', 'Next', 'Voice']) {
+      await expect(app.button(name)).toBeInViewport({ ratio: 1 });
+      expect((await app.button(name).boundingBox())!.height).toBeGreaterThanOrEqual(80);
+    }
+  }
+  await app.button('Back').click();
+  await expect.poll(isHeld).toBe(false);
+});
+
+test('a Recently Played card opens its menu by the menu key and the right button', async ({
+  app,
+}) => {
+  await app.startWith();
+  await app.playSong('Harbor Lights');
+  await tab(app, 'Home');
+  const card = app.button('Harbor Lights, The Paper Lanterns');
+  for (const open of [() => card.press('ContextMenu'), () => card.click({ button: 'right' })]) {
+    await open();
+    await app.button('Add to queue').waitFor();
+    await app.button('Close').click();
+    await expect(app.page.getByRole('dialog')).toHaveCount(0);
+  }
 });

@@ -17,7 +17,7 @@ async function main() {
   const connection = openNodeSqlite();
   await connection.exec('PRAGMA page_size = 512');
   const db = await openDatabase(connection);
-  const deps = { db, clock: { ...nodeClock, now: () => 0 }, notices: new Notices() };
+  const deps = { db, clock: { ...nodeClock, now: () => 0 }, notices: new Notices(nodeClock) };
 
   const tagged = { artist: 'Ann', album: 'Days', durationMs: 60_000 };
   const [dawn = 0, untagged = 0] = await addTracks(db, [

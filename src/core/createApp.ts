@@ -60,7 +60,7 @@ export type MusicApp = ReturnType<typeof joinParts>;
 
 function joinParts(ports: Ports, words: Words) {
   const { db, clock, lifecycle, device } = ports;
-  const notices = new Notices();
+  const notices = new Notices(clock);
   const settings = new Settings(db);
   const base = { ...ports, ...words, notices, settings };
 
@@ -122,7 +122,7 @@ export async function createApp(ports: Ports, words: Words): Promise<MusicApp> {
     if (link?.type === 'resume') notices.watch(player.play());
   });
   app.shortcut.start();
-  notices.watch(app.spotify.start());
+  notices.watch(app.spotify.start().then(() => player.rejoin()));
   notices.watch(scanner.start());
   return app;
 }

@@ -1,6 +1,8 @@
+import type { Clock } from './clock';
 import type { CollectionsNotice } from './collections/notices';
 import { Emitter } from './emitter';
 import type { LibraryNotice } from './library/notices';
+import type { Track } from './library/track';
 import type { PlaybackNotice } from './playback/notices';
 import type { SpotifyNotice } from './spotify/notices';
 
@@ -12,7 +14,11 @@ export type Notice =
   | SpotifyNotice
   | { kind: 'actionFailed'; error: unknown };
 
-export type Undo = () => Promise<void>;
+/** A track for which `mayPlay` is false comes back paused. */
+export type Undo = (mayPlay?: (track: Track) => boolean) => Promise<void>;
+
+/** Later than this, the listener means something else and would lose what they did since. */
+const SPOKEN_UNDO_MS = 60_000;
 
 export interface PostedNotice {
   notice: Notice;
@@ -22,9 +28,11 @@ export interface PostedNotice {
 
 export class Notices {
   private readonly posted = new Emitter<PostedNotice>();
-  private latestUndo: Undo | null = null;
+  private latest: { undo: Undo; at: number } | null = null;
 
   readonly subscribe = this.posted.subscribe;
+
+  constructor(private readonly clock: Pick<Clock, 'now'>) {}
 
   post(notice: Notice, revert?: Undo): void {
     this.posted.emit({ notice, undo: revert && this.offerUndo(revert) });
@@ -33,21 +41,22 @@ export class Notices {
   /** Makes `revert` what a spoken "undo" does, without showing anything. */
   offerUndo(revert: Undo): Undo {
     let used = false;
-    const undo = async () => {
+    const undo: Undo = async (mayPlay) => {
       if (used) return;
       used = true;
-      if (this.latestUndo === undo) this.latestUndo = null;
-      await revert();
+      if (this.latest?.undo === undo) this.latest = null;
+      await revert(mayPlay);
     };
-    this.latestUndo = undo;
+    this.latest = { undo, at: this.clock.now() };
     return undo;
   }
 
-  /** Takes back the latest undoable change. False when there is none. */
-  async undoLatest(): Promise<boolean> {
-    const undo = this.latestUndo;
-    await undo?.();
-    return undo !== null;
+  /** Takes back the latest undoable change. False when the last minute had none. */
+  async undoLatest(mayPlay?: (track: Track) => boolean): Promise<boolean> {
+    const { latest } = this;
+    if (!latest || this.clock.now() - latest.at > SPOKEN_UNDO_MS) return false;
+    await latest.undo(mayPlay);
+    return true;
   }
 
   /** For work that nobody awaits: its failure is shown rather than lost. */

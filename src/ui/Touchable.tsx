@@ -3,6 +3,7 @@ import {
   Platform,
   Pressable,
   StyleSheet,
+  type GestureResponderEvent,
   type PressableProps,
   type StyleProp,
   type ViewStyle,
@@ -37,12 +38,21 @@ export function Touchable({
     onPress();
   };
 
+  // The right button and the keyboard's menu key do what holding a finger does.
+  const openMenu = (event: GestureResponderEvent) => {
+    event.preventDefault();
+    const isFinger =
+      'pointerType' in event.nativeEvent && event.nativeEvent.pointerType === 'touch';
+    if (!isFinger) rest.onLongPress?.(event);
+  };
+
   return (
     <Pressable
       role={role}
       aria-label={label}
       onPress={() => onPress()}
       {...(Platform.OS === 'web' && role !== 'button' && { onKeyDown: pressOnSpace })}
+      {...(Platform.OS === 'web' && rest.onLongPress && { onContextMenu: openMenu })}
       style={({ pressed, hovered }: { pressed: boolean; hovered?: boolean }) => [
         style,
         !solid && (pressed || hovered) && { backgroundColor: colors.highlight },

@@ -59,6 +59,21 @@ test('the menu is gone while the share sheet is open', async () => {
   expect(screen.queryByText('Rename')).toBeNull();
 });
 
+test('the queue follows its playlist’s new name, and history outlives the playlist', async () => {
+  const app = await openPlaylist();
+  await press('button', new RegExp(`^${B},`));
+  await expectSounding(B);
+  await pass(12_000);
+  const [{ id }] = await app.playlists.all();
+  await act(() => app.playlists.rename(id, 'Sprint'));
+  await press('tab', 'Home');
+  await screen.findByText('From Sprint');
+
+  await act(() => app.playlists.delete(id));
+  await press('button', `${B}, The Paper Lanterns`);
+  await waitFor(() => expect(app.player.queue.getState().entries).toHaveLength(8));
+});
+
 test('a refused name says why and stays in the field', async () => {
   const app = await openPlaylist();
   await act(() => app.playlists.create('Walk'));

@@ -1,55 +1,12 @@
 import { Platform } from 'react-native';
-import { song, uriOf } from '../../tools/spotify-stand-in/catalogue';
+import { song } from '../../tools/spotify-stand-in/catalogue';
 import { audioModel } from './models/expo-audio';
 import { speechModel } from './models/expo-speech';
 import { recognitionModel } from './models/expo-speech-recognition';
-import { heard, launchHeadless, speak, startHeadless } from './support/headless';
+import { launchHeadless } from './support/headless';
+import { startLinked, STREAMED, withoutAutoplay } from './support/linked';
 import { phone } from './support/phone';
-import { startStandIn } from './support/spotify';
 import { volume } from './support/volumeHardware';
-
-const STREAMED = ['Quay Lamps', 'Slack Tide', 'Mooring Line'];
-
-async function startLinked() {
-  const { standIn, pass, finish, urls } = await startStandIn();
-  const app = await startHeadless();
-  await finish(app.spotify.account.connect());
-  const songs = STREAMED.map((title) => song(title, { durationMs: 40_000 }));
-  standIn.catalogue.songs.push(...songs);
-  const streamed = await app.spotify.keep(
-    songs.map((one) => ({ ...one, uri: uriOf(one), artwork: null, link: null })),
-  );
-  const ids = new Map([...app.tracks, ...streamed].map(({ title, id }) => [title, id]));
-  const allHeard = () => [...heard(), standIn.player.sounding() ?? []].flat();
-
-  /** Gives what was heard in turn, and fails if two songs ever sound at once. */
-  async function listen(ms: number) {
-    const titles: string[] = [];
-    for (let passed = 0; passed < ms; passed += 100) {
-      await pass(100);
-      const now = allHeard();
-      expect(now.slice(1)).toEqual([]);
-      if (now[0] && now[0] !== titles.at(-1)) titles.push(now[0]);
-    }
-    return titles;
-  }
-
-  return {
-    ...{ app, standIn, pass, finish, urls, allHeard, listen },
-    async playQueue(...titles: string[]) {
-      const trackIds = titles.map((title) => ids.get(title)!);
-      await finish(app.actions.playTracks(trackIds, 0, { type: 'search', refId: null, label: '' }));
-    },
-    async say(transcript: string) {
-      void app.voice.listen({ origin: 'button' });
-      await speak(transcript, pass);
-      await pass(2000);
-    },
-  };
-}
-
-// Spotify starts a song of its own at each ending, which is cut off within half a second.
-const withoutAutoplay = (titles: string[]) => titles.filter((title) => !/Autoplay/.test(title));
 
 describe('a mixed queue', () => {
   test('hands over both ways, never sounds twice, and fills the history', async () => {
@@ -160,6 +117,19 @@ describe('a mixed queue', () => {
   });
 });
 
+test.each([
+  [['Quay Lamps', 'Slack Tide', 'Low Water', 'Mooring Line'], 'Low Water', 1],
+  [STREAMED, undefined, undefined],
+])('Disconnect takes the forgotten songs out of %s', async (queue, title, length) => {
+  const { app, playQueue, finish, listen } = await startLinked();
+  await playQueue(...queue);
+  await listen(3000);
+  await finish(app.spotify.disconnect());
+  expect(await listen(3000)).toEqual([]);
+  expect(app.state().track?.title).toBe(title);
+  if (length) expect(app.player.queue.getState().entries).toHaveLength(length);
+});
+
 describe('by voice', () => {
   const searches = (standIn) => standIn.seen('GET /v1/search').map(({ query }) => query.get('q'));
 
@@ -189,6 +159,25 @@ describe('by voice', () => {
     await say('play zzqx');
     expect(allHeard()).toEqual([]);
     expect(speechModel.said).toEqual([expect.stringContaining('No match for zzqx')]);
+  });
+
+  test('a speed is refused while Spotify plays', async () => {
+    const { app, say } = await startLinked();
+    await say('play signal fires');
+    await say('double speed');
+    expect(speechModel.said.at(-1)).toContain('Spotify plays at one speed');
+    expect(app.settings.values.playbackSpeed).toBe(1);
+  });
+
+  test('switched off, "undo" brings a Spotify song back paused', async () => {
+    const { app, allHeard, listen, playQueue, say } = await startLinked();
+    await app.settings.update({ voiceUsesSpotify: false });
+    await playQueue('Quay Lamps');
+    await listen(2000);
+    await playQueue('Low Water');
+    await say('undo');
+    expect(allHeard()).toEqual([]);
+    expect(app.state()).toMatchObject({ status: 'paused', track: { title: 'Quay Lamps' } });
   });
 
   test('switched off, voice neither searches, starts nor controls Spotify', async () => {

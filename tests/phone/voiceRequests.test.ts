@@ -57,3 +57,12 @@ test('a named level is set, and "undo" goes back', async () => {
   await say('undo');
   expect(Math.round(volume.step)).toBe(before);
 });
+
+test('"undo" reaches back a minute, and no further', async () => {
+  const { app, say } = await start();
+  await app.playTrack(1);
+  await say('play harbor lights');
+  await phone.advance(60_000);
+  expect(await say('undo')).toMatch(/^Nothing to undo/);
+  expect(heard()).toEqual(['Harbor Lights']);
+});

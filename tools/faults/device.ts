@@ -36,7 +36,7 @@ export async function openDevice(file: string, pragmas: string) {
     db,
     source,
     clock: nodeClock,
-    notices: new Notices(),
+    notices: new Notices(nodeClock),
     settings: new Settings(db),
     covers: discardCovers,
     files: {

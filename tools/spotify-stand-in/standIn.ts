@@ -80,6 +80,12 @@ export class SpotifyStandIn {
     this.scripts.push({ route, reply: typeof reply === 'string' ? FAILURES[reply] : reply, times });
   }
 
+  /** Back online, with no scripted reply left. */
+  recover(): void {
+    this.offline = false;
+    this.scripts.length = 0;
+  }
+
   /** Obeys the next call of the route, but keeps its reply back until the result is called. */
   hold(route: string): () => void {
     let release: () => void;

@@ -83,11 +83,11 @@ export class Actions {
     return trackId === null || trackId === undefined ? null : { trackId };
   }
 
-  private trackIdsOf(context: PlaybackContext, first: TrackId, shuffle: boolean) {
-    // Their lists are not kept, so a history entry that came from one gets related music.
-    return context.type === 'search' || context.type === 'voice'
-      ? this.withRelated(first)
-      : this.trackIdsIn(context, shuffle);
+  /** A history entry whose list was not kept, or is gone, gets related music. */
+  private async trackIdsOf(context: PlaybackContext, first: TrackId, shuffle: boolean) {
+    const hasList = context.type !== 'search' && context.type !== 'voice';
+    const trackIds = hasList ? await this.trackIdsIn(context, shuffle) : [];
+    return trackIds.length > 0 ? trackIds : this.withRelated(first);
   }
 
   private listenersList(context: PlaybackContext): Promise<TrackId[]> {

@@ -46,6 +46,8 @@ export type OutputEvent =
 export interface AudioOutput {
   /** Replaces what is loaded. Failures arrive as events; a later call overtakes an earlier one. */
   load(item: OutputItem, start: OutputStart): Promise<void>;
+  /** For an output that outlives the app. After true, `load` follows the track as it plays. */
+  isSounding?(track: Track): Promise<boolean>;
   /** What follows the loaded item, for an output that can go on without a gap. */
   setUpcoming?(items: readonly OutputItem[]): void;
   play(): Promise<void>;

@@ -76,6 +76,15 @@ export class Deck {
     if (this.wantsSound || this.output) await this.handOver(item);
   }
 
+  /** After a launch: the restored item may have gone on sounding without the app. */
+  async rejoin(): Promise<void> {
+    const { item } = this;
+    const output = item && this.deps.outputs[item.track.source];
+    if (!item || !output || this.output || !(await output.isSounding?.(item.track))) return;
+    if (this.item === item && !this.output) await this.play();
+    else if (this.output !== output) await output.stop();
+  }
+
   /** The output has gone on to `item` by itself. */
   follow(item: DeckItem): void {
     this.progress.setState({ positionMs: 0 });

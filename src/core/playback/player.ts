@@ -82,6 +82,11 @@ export class Player {
     this.tidySoon();
   }
 
+  /** Follows a restored song that Spotify is still playing. */
+  rejoin(): Promise<void> {
+    return this.deck.rejoin();
+  }
+
   /** Replaces the queue. Screens start music through `Actions`. */
   async start(collection: Collection): Promise<void> {
     await Promise.all([this.setMuted(false), this.editor.replace(collection)]);
@@ -238,7 +243,12 @@ export class Player {
     const { clock, db, notices } = this.deps;
     const tidy = async () => {
       const trackIds = await readHiddenTrackIds(db);
-      await this.live.whole();
+      const { currentIndex } = await this.live.whole();
+      const { track } = this.store.getState();
+      // A file that is open plays to its end, but a forgotten streaming track is no more.
+      if (track?.source === 'stream' && trackIds.has(track.id)) {
+        await this.sequencer.goTo(currentIndex, { play: false });
+      }
       // With nothing to show, as when the card is out, the queue is kept for the songs' return.
       if (this.sequencer.isStuck) await this.sequencer.revive();
       else if (trackIds.size > 0) this.live.apply({ type: 'tracksLeft', trackIds });

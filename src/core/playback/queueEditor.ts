@@ -126,13 +126,15 @@ export class QueueEditor {
   private wayBack(): Undo {
     const { queue, deck, sequencer, state } = this.deps;
     const read = queue.snapshot();
-    const { context, shuffle } = state.getState();
-    const start = { play: deck.wantsSound, positionMs: deck.progress.getState().positionMs };
-    return async () => {
+    const { context, shuffle, track } = state.getState();
+    const { positionMs } = deck.progress.getState();
+    const { wantsSound } = deck;
+    return async (mayPlay = () => true) => {
+      const play = wantsSound && (!track || mayPlay(track));
       queue.set(await read());
       state.setState({ context, shuffle });
       this.untouchedList = null;
-      await sequencer.goTo(queue.state.currentIndex, { ...start, chosen: true });
+      await sequencer.goTo(queue.state.currentIndex, { play, positionMs, chosen: true });
     };
   }
 }

@@ -124,6 +124,8 @@ export class Sequencer {
         if (track) this.failures.succeeded(track);
         return this.onEnded();
       case 'failed':
+        // A song that breaks off has ended too.
+        if (status === 'playing' && this.atEndOfTrack) await this.stopAsAsked();
         return this.skip(track ?? undefined, event.failure);
     }
   }
@@ -149,13 +151,17 @@ export class Sequencer {
     const turn = this.turn;
     await queue.whole();
     if (turn !== this.turn) return;
-    const stopping = this.atEndOfTrack;
-    const play = deck.wantsSound && !stopping;
-    this.atEndOfTrack = null;
-    if (stopping) await deck.pause();
-    stopping?.();
+    const play = deck.wantsSound && !this.atEndOfTrack;
+    if (this.atEndOfTrack) await this.stopAsAsked();
     if (state.getState().repeat === 'one') await this.goTo(queue.state.currentIndex, { play });
     else await this.goOn(play);
+  }
+
+  private async stopAsAsked(): Promise<void> {
+    const stopped = this.atEndOfTrack;
+    this.atEndOfTrack = null;
+    await this.deps.deck.pause();
+    stopped?.();
   }
 
   /** Skipped without a word: its output has been explained, or shuffle leaves its format out. */

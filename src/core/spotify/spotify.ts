@@ -81,7 +81,7 @@ export class Spotify {
     await this.output.release();
     this.devices.forget();
     await history.clearStreaming();
-    await db.write([], (tx) => forgetStreamingTracks(tx, clock.now()));
+    await db.write(['library'], (tx) => forgetStreamingTracks(tx, clock.now()));
     await this.account.unlink();
   }
 }

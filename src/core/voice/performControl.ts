@@ -20,6 +20,7 @@ const done = (command: Control, undo?: Undo): Outcome => ({
 /** Carries out any command that names no music, through the same player that touch uses. */
 export async function performControl(deps: VoiceDeps, command: Control): Promise<Outcome> {
   const { notices, player, volume } = deps;
+  const { track } = player.store.getState();
   switch (command.intent) {
     case 'unknown':
       return failed('notUnderstood');
@@ -28,8 +29,10 @@ export async function performControl(deps: VoiceDeps, command: Control): Promise
     case 'help':
     case 'find':
       return done(command);
-    case 'undo':
-      return (await notices.undoLatest()) ? done(command) : failed('nothingToUndo');
+    case 'undo': {
+      const undone = await notices.undoLatest((restored) => !isOffLimits(deps, restored));
+      return undone ? done(command) : failed('nothingToUndo');
+    }
     case 'volumeUp':
     case 'volumeDown':
     case 'setVolume': {
@@ -41,9 +44,8 @@ export async function performControl(deps: VoiceDeps, command: Control): Promise
       return { reply: { kind: 'volume', percent }, undo };
     }
     case 'speed':
-      return changeSpeed(deps, command);
+      return track?.source === 'stream' ? failed('speedIsFixed') : changeSpeed(deps, command);
   }
-  const { track } = player.store.getState();
   if (!track) return failed('nothingPlaying');
   return isOffLimits(deps, track) ? failed('spotifyIsOff') : controlPlaying(deps, command, track);
 }

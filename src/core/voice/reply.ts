@@ -16,6 +16,7 @@ export type VoiceProblem =
   | 'noNextSong'
   /** The listener has switched voice off for Spotify. */
   | 'spotifyIsOff'
+  | 'speedIsFixed'
   | 'unexpected';
 
 export type Control = Exclude<Command, { intent: 'play' }>;

@@ -14,6 +14,7 @@ import { radius, space } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
 import { TuningScale } from '../../ui/TuningScale';
 import { useApp } from '../appContext';
+import { useContextName } from '../player/useContextName';
 import { useGo } from '../shell/useGo';
 
 /** Resumes where the listener left off. While the song plays, it opens the Player instead. */
@@ -24,7 +25,7 @@ export function ContinueCard({ track }: { track: Track }) {
   const wide = useIsWide();
   const { width } = useWindowDimensions();
   const playing = useStore(player.store, ({ status }) => status === 'playing');
-  const context = useStore(player.store, (state) => state.context);
+  const from = useContextName();
 
   const coverSize = wide ? 216 : Math.min(160, Math.round(width * 0.34));
   const transport = (
@@ -46,9 +47,9 @@ export function ContinueCard({ track }: { track: Track }) {
       <View style={[styles.top, wide && styles.wideTop]}>
         <Cover artwork={track.artwork} name={track.album ?? track.title} size={coverSize} />
         <View style={styles.words}>
-          {context && (
+          {from !== '' && (
             <Text variant="detail" tone="accent" numberOfLines={1}>
-              {strings.home.from(strings.common.contextName(context))}
+              {strings.home.from(from)}
             </Text>
           )}
           <Text variant={wide ? 'pageTitle' : 'title'} numberOfLines={2}>

@@ -7,14 +7,19 @@ import { SpotifyMark } from '../../ui/SpotifyMark';
 import { strings } from '../../ui/strings';
 import { useApp } from '../appContext';
 import { useSongMenu } from '../library/useSongMenu';
+import { SpotifyAttribution } from '../spotify/SpotifyAttribution';
 
 export function RecentlyPlayed({ entries }: { entries: HistoryEntry[] }) {
   const { actions, notices } = useApp();
   const openMenu = useSongMenu();
   const { recentlyPlayed, nothingPlayed } = strings.home;
   if (entries.length === 0) return <Section title={recentlyPlayed} note={nothingPlayed} />;
+  const hasStreamed = entries.some(({ track }) => track.source === 'stream');
   return (
-    <Section title={recentlyPlayed}>
+    <Section
+      title={recentlyPlayed}
+      trailing={hasStreamed && <SpotifyAttribution track={{ link: null }} />}
+    >
       <Shelf>
         {entries.map(({ track, context, playedAt }) => (
           <CoverCard

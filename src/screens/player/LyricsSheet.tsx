@@ -26,10 +26,16 @@ export function LyricsSheet({ track, onClose }: { track: Track; onClose: () => v
   const tops = useRef<number[]>([]);
   const still = useReducedMotion();
 
+  // Two lines stay in view above the one being sung.
+  const topLine = current - 2;
+
   useEffect(() => {
-    // Two lines stay in view above the one being sung.
-    scroller.current?.scrollTo({ y: tops.current[current - 2] ?? 0, animated: !still });
-  }, [current, still]);
+    scroller.current?.scrollTo({ y: tops.current[topLine] ?? 0, animated: !still });
+  }, [topLine, still]);
+  const place = (index: number, y: number) => {
+    tops.current[index] = y;
+    if (index === topLine) scroller.current?.scrollTo({ y, animated: false });
+  };
 
   return (
     <Sheet tall title={strings.player.lyrics} subtitle={track.title} onClose={onClose}>
@@ -38,13 +44,13 @@ export function LyricsSheet({ track, onClose }: { track: Track; onClose: () => v
           <EmptyState
             icon={MicVocal}
             title={strings.player.noLyrics}
-            message={strings.player.noLyricsHint}
+            message={strings.player.noLyricsHint[track.source]}
           />
         )}
         {lines.map(({ text, atMs }, index) => (
           <View
-            key={index}
-            onLayout={({ nativeEvent }) => void (tops.current[index] = nativeEvent.layout.y)}
+            key={`${track.id} ${index}`}
+            onLayout={({ nativeEvent }) => place(index, nativeEvent.layout.y)}
           >
             {atMs === null || text === '' ? (
               <Text style={styles.plain}>{text || ' '}</Text>

@@ -29,21 +29,22 @@ import { SeekBar } from './SeekBar';
 import { SongTitle } from './SongTitle';
 import { Stage } from './Stage';
 import { PlayButton, SkipButton } from './Transport';
+import { useContextName } from './useContextName';
 
 const NEXT_REPEAT = { off: 'all', all: 'one', one: 'off' } as const;
 const words = strings.player;
 
 export function PlayerScreen({ route, navigation }: NativeStackScreenProps<RootRoutes, 'Player'>) {
   const { notices, player } = useApp();
-  const { track, context, shuffle, repeat } = useStore(player.store);
+  const { track, shuffle, repeat } = useStore(player.store);
   const [showsOptions, setShowsOptions] = useState(false);
   const { background } = useColors();
   const go = useGo();
   const { height } = useWindowDimensions();
+  const from = useContextName();
   const short = useIsShort();
   if (!track) return <NothingPlaying />;
 
-  const from = context ? strings.common.contextName(context) : '';
   const closeSheet = () => navigation.setParams({ show: undefined });
   return (
     <View style={[styles.fill, { backgroundColor: background }]}>

@@ -29,7 +29,10 @@ export const player = {
   options: 'Player options',
   lyrics: 'Lyrics',
   noLyrics: 'This song has no lyrics',
-  noLyricsHint: 'They are read from its tags, or from an .lrc file beside it.',
+  noLyricsHint: {
+    local: 'They are read from its tags, or from an .lrc file beside it.',
+    stream: 'Spotify shows them only in its own app.',
+  },
   handsBusy: 'Hands-busy view',
   sleep: 'Sleep timer',
   sleepOff: 'Off',

@@ -84,6 +84,7 @@ const PROBLEMS: Record<VoiceProblem, [headline: string, advice?: string]> = {
   nothingToUndo: ['Nothing to undo'],
   noNextSong: ['This is the last song'],
   spotifyIsOff: ['Voice is off for Spotify', 'Use the buttons, or turn it on in Settings.'],
+  speedIsFixed: ['Spotify plays at one speed'],
   unexpected: ['That didn’t work'],
 };
 

@@ -9,10 +9,11 @@ import { createMusicSource } from '../../../src/platform/library/musicSource';
 /** The scanner over the phone's adapters, without the screens. */
 export async function scanPhone() {
   const db = await openTestDatabase();
-  const [source, covers, notices] = [createMusicSource(), createCoverStore(), new Notices()];
+  const clock = new TestClock();
+  const [source, covers, notices] = [createMusicSource(), createCoverStore(), new Notices(clock)];
   const told: Notice[] = [];
   notices.subscribe(({ notice }) => told.push(notice));
-  const scanner = new Scanner({ db, clock: new TestClock(), notices, source, covers });
+  const scanner = new Scanner({ db, clock, notices, source, covers });
   const library = new Library({ db, source });
   async function scan() {
     await scanner.rescan();

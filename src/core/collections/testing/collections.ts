@@ -30,11 +30,12 @@ export async function openCollections(songs: (string | SongWithoutFile)[] = [], 
     pick: async () => null,
     offer: async (_, name, text) => void offered.push({ name, text }),
   };
+  const clock = new TestClock();
   const deps = {
     db,
     files,
-    clock: new TestClock(),
-    notices: new Notices(),
+    clock,
+    notices: new Notices(clock),
     settings: new Settings(db),
     scanner: { store: createStore(() => ({ scanning: false })) },
   };

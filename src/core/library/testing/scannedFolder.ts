@@ -66,7 +66,7 @@ export async function scannedFolder(songs: SampleSong[] = [], minDurationMs?: nu
   };
   const db = await openTestDatabase();
   const clock = new TestClock();
-  const notices = new Notices();
+  const notices = new Notices(clock);
   const told: Notice[] = [];
   notices.subscribe(({ notice }) => told.push(notice));
   const scanner = new Scanner({ db, clock, notices, source, covers, minDurationMs });

@@ -4,12 +4,15 @@ import type { PlayerState, WebApi } from '../api/webApi';
 import { problemOf, refusalOf, SpotifyError } from '../problem';
 import { waitUnlessAborted } from '../waitUnlessAborted';
 import type { DeviceChooser, WhenUnsure } from './deviceChooser';
-import { showsStart, type Started } from './verdict';
+import { OwedPause } from './owedPause';
+import { isPlaying, showsStart, type Started } from './verdict';
 
 /** The state can show the old track for some seconds after a play command. */
 const CONFIRM_WITHIN_MS = 5000;
 const FIRST_LOOK_MS = 600;
 const RETRY_AFTER_MS = 1000;
+
+type TimedTrack = Pick<Track, 'uri' | 'durationMs'>;
 
 export interface StartRequest {
   track: Track;
@@ -26,12 +29,36 @@ export class RemoteControl {
   /** Accepted but not yet seen playing, so a pause sent now could be obeyed first. */
   private pending: (StartRequest & { sentAt: number }) | null = null;
   private lastTurn: Promise<unknown> = Promise.resolve();
+  private lastTrack: (TimedTrack & { endsAt: number }) | null = null;
+  private readonly owedPause: OwedPause;
 
   constructor(
     private readonly api: WebApi,
     private readonly devices: DeviceChooser,
     private readonly clock: Clock,
-  ) {}
+    onPausedLate: () => void,
+  ) {
+    const onPaused = () => {
+      this.audible = false;
+      onPausedLate();
+    };
+    this.owedPause = new OwedPause({ api, clock, onPaused, inTurn: (task) => this.inTurn(task) });
+  }
+
+  /** Of the playing track, going by what Spotify last showed or accepted. */
+  get remainingMs(): number | null {
+    return this.audible && this.lastTrack ? this.lastTrack.endsAt - this.clock.now() : null;
+  }
+
+  /** Takes charge of the track if Spotify is playing it already. */
+  findPlaying(track: Track): Promise<Started | null> {
+    return this.inTurn(async () => {
+      const state = await this.api.playerState().catch(() => null);
+      if (!isPlaying(state, track)) return null;
+      this.observe(state);
+      return state;
+    });
+  }
 
   /** Resolves once the track is seen playing, or with null when the signal has aborted. */
   start(request: StartRequest): Promise<Started | null> {
@@ -52,7 +79,9 @@ export class RemoteControl {
 
   seek(positionMs: number): Promise<void> {
     return this.inTurn(async () => {
-      if (this.deviceId) await this.api.seek(this.deviceId, positionMs);
+      if (!this.deviceId) return;
+      await this.api.seek(this.deviceId, positionMs);
+      if (this.lastTrack) this.noteTrack(this.lastTrack, positionMs);
     });
   }
 
@@ -60,7 +89,12 @@ export class RemoteControl {
   pause(): Promise<void> {
     return this.inTurn(async () => {
       await this.confirm();
-      if (this.audible) await this.sendPause();
+      const { audible, deviceId, lastTrack } = this;
+      if (!audible) return;
+      await this.sendPause().catch((error: unknown) => {
+        if (deviceId && lastTrack) this.owedPause.owe({ deviceId, ...lastTrack }, problemOf(error));
+        throw error;
+      });
     });
   }
 
@@ -80,12 +114,18 @@ export class RemoteControl {
   observe(state: PlayerState | null): void {
     this.audible = state?.playing ?? false;
     this.deviceId = state?.deviceId ?? this.deviceId;
+    if (state?.item) this.noteTrack(state.item, state.positionMs);
   }
 
   /** What plays now is the listener's own, and not ours to pause. */
   letGo(): void {
     this.deviceId = null;
     this.audible = false;
+  }
+
+  private noteTrack({ uri, durationMs }: TimedTrack, positionMs: number) {
+    const endsAt = this.clock.now() + (durationMs ?? Infinity) - positionMs;
+    this.lastTrack = { uri, durationMs, endsAt };
   }
 
   private async tryToStart(request: StartRequest): Promise<Started | null> {
@@ -108,6 +148,8 @@ export class RemoteControl {
     const expectSound = () => {
       this.deviceId = id;
       this.audible = true;
+      this.owedPause.drop();
+      this.noteTrack(request.track, request.positionMs);
     };
     try {
       await this.api.play(id, request.track.uri, request.positionMs);
@@ -130,6 +172,7 @@ export class RemoteControl {
       if (signal?.aborted) return null;
       if (showsStart(state, pending, elapsedMs())) {
         this.pending = null;
+        this.noteTrack(state.item, state.positionMs);
         return state;
       }
     }
@@ -151,6 +194,7 @@ export class RemoteControl {
       }
     }
     this.audible = false;
+    this.owedPause.drop();
   }
 
   private inTurn<Result>(task: () => Promise<Result>): Promise<Result> {

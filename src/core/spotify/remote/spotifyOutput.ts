@@ -1,5 +1,6 @@
 import type { Clock } from '../../clock';
 import { Emitter } from '../../emitter';
+import type { Track } from '../../library/track';
 import type { Lifecycle } from '../../lifecycle';
 import type { Notices } from '../../notices';
 import type { AudioOutput, OutputEvent, OutputItem, OutputStart } from '../../playback/audioOutput';
@@ -9,7 +10,7 @@ import { Complaints } from './complaints';
 import type { DeviceChooser, WhenUnsure } from './deviceChooser';
 import { Follower, type FollowerEvent } from './follower';
 import { RemoteControl } from './remoteControl';
-import { SLACK_MS } from './verdict';
+import { SLACK_MS, type Started } from './verdict';
 
 interface SpotifyOutputDeps {
   api: WebApi;
@@ -34,19 +35,31 @@ export class SpotifyOutput implements AudioOutput {
   private readonly remote: RemoteControl;
   private readonly complaints: Complaints;
   private loaded: Loaded | null = null;
+  /** What `isSounding` found, until it is loaded. */
+  private found: { track: Track; started: Started } | null = null;
 
   readonly subscribe = this.events.subscribe;
 
   constructor(private readonly deps: SpotifyOutputDeps) {
-    this.remote = new RemoteControl(deps.api, deps.devices, deps.clock);
+    this.remote = new RemoteControl(deps.api, deps.devices, deps.clock, () =>
+      this.loaded?.follower?.readSoon(),
+    );
     this.complaints = new Complaints(deps.notices);
   }
 
+  async isSounding(track: Track) {
+    const started = await this.remote.findPlaying(track);
+    if (started && !this.loaded) this.found = { track, started };
+    return started !== null;
+  }
+
   async load(item: OutputItem, start: OutputStart) {
+    const { found } = this;
     this.unload();
     const { positionMs, play, chosen = false } = start;
     this.loaded = { ...item, positionMs, starting: null, follower: null, playing: false };
-    if (play) this.start(this.loaded, chosen);
+    if (play && found?.track === item.track) this.followFrom(this.loaded, found.started);
+    else if (play) this.start(this.loaded, chosen);
     else await this.command(this.remote.pause());
   }
 
@@ -73,8 +86,10 @@ export class SpotifyOutput implements AudioOutput {
     loaded.positionMs = withinTrack(loaded, positionMs);
     loaded.follower?.expect({ positionMs: loaded.positionMs });
     this.reportProgress(loaded);
-    if (loaded.starting) this.start(loaded, true);
-    else if (loaded.playing) await this.command(this.remote.seek(loaded.positionMs));
+    // Past its end, Spotify may be on another track by now.
+    const isOver = loaded.playing && (this.remote.remainingMs ?? Infinity) <= 0;
+    if (loaded.starting || isOver) this.start(loaded, true);
+    else if (loaded.playing) await this.command(this.sendSeek(loaded));
   }
 
   async stop() {
@@ -109,15 +124,29 @@ export class SpotifyOutput implements AudioOutput {
     const { signal } = starting;
 
     this.remote.start({ track, positionMs, signal, whenUnsure: this.whenUnsure(chosen) }).then(
-      (started) => {
-        if (!started || signal.aborted) return;
-        this.complaints.startAfresh();
-        loaded.starting = null;
-        loaded.follower = new Follower(this.deps, started, (event) => this.follow(loaded, event));
-        this.reportPlaying(loaded, true);
-      },
+      (started) => started && !signal.aborted && this.followFrom(loaded, started),
       (error: unknown) => signal.aborted || this.fail(loaded, problemOf(error)),
     );
+  }
+
+  /** After a failure our clock goes back, or the track's end would look like a takeover. */
+  private async sendSeek({ follower, positionMs }: Loaded) {
+    try {
+      await this.remote.seek(positionMs);
+    } catch (error) {
+      const { remainingMs } = this.remote;
+      if (follower && follower === this.loaded?.follower && remainingMs !== null) {
+        follower.expect({ positionMs: follower.durationMs - remainingMs });
+      }
+      throw error;
+    }
+  }
+
+  private followFrom(loaded: Loaded, started: Started) {
+    this.complaints.startAfresh();
+    loaded.starting = null;
+    loaded.follower = new Follower(this.deps, started, (event) => this.follow(loaded, event));
+    this.reportPlaying(loaded, true);
   }
 
   private whenUnsure(chosen: boolean): WhenUnsure {
@@ -161,6 +190,7 @@ export class SpotifyOutput implements AudioOutput {
   private unload() {
     if (this.loaded) halt(this.loaded);
     this.loaded = null;
+    this.found = null;
   }
 
   /** A command that fails leaves the track loaded, and a fresh reading shows how things stand. */

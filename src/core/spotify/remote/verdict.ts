@@ -6,22 +6,24 @@ export const SLACK_MS = 2000;
 
 export type Started = PlayerState & { item: NonNullable<PlayerState['item']> };
 
+/** Spotify may play the same recording under another uri. */
+export function isPlaying(state: PlayerState | null, track: Track): state is Started {
+  if (!state?.playing || !state.item) return false;
+  const { uri, title, durationMs } = state.item;
+  const isRelinked =
+    title === track.title && Math.abs(durationMs - (track.durationMs ?? 0)) <= SLACK_MS;
+  return uri === track.uri || isRelinked;
+}
+
 /** Whether `state` shows the start that was asked for `elapsedMs` ago, and not what came before. */
 export function showsStart(
   state: PlayerState | null,
   asked: { track: Track; positionMs: number },
   elapsedMs: number,
 ): state is Started {
-  if (!state?.playing || !state.item) return false;
-  const { uri, title, durationMs } = state.item;
-  const isRelinked =
-    title === asked.track.title && Math.abs(durationMs - (asked.track.durationMs ?? 0)) <= SLACK_MS;
+  if (!isPlaying(state, asked.track)) return false;
   const playedMs = state.positionMs - asked.positionMs;
-  return (
-    (uri === asked.track.uri || isRelinked) &&
-    playedMs >= -SLACK_MS &&
-    playedMs <= elapsedMs + SLACK_MS
-  );
+  return playedMs >= -SLACK_MS && playedMs <= elapsedMs + SLACK_MS;
 }
 
 export type Verdict = 'playing' | 'paused' | 'finished' | 'takenOver';

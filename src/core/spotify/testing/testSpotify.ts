@@ -36,7 +36,7 @@ export async function startSpotify({ connected = true } = {}) {
     db,
     clock,
     lifecycle: { isVisible: () => visible, onVisibilityChange: visibility.subscribe },
-    notices: new Notices(),
+    notices: new Notices(clock),
     settings: new Settings(db),
     history: new History({ db, clock }),
     platform: standInPlatform(standIn),
