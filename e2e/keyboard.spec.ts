@@ -63,8 +63,13 @@ test('a playlist is made, filled and reordered, and every dialog gives the focus
   await choose(app.button('Move up'));
   await expect.poll(() => songOrder(app)).toEqual(['Blue Hour', 'Above the Pines']);
   await expect(app.button('Move Blue Hour')).toBeFocused();
+  await choose(app.button('Playlist options'));
+  await choose(app.button('Rename'));
+  await expect(app.page.getByRole('textbox', { name: 'Name' })).toBeFocused();
+  await keyboard.type('Snooze\n');
+  await expect(dialog(app)).toHaveCount(0);
   await choose(app.button('Back'));
-  await expect(app.button('Nap / van, 2 songs')).toBeFocused();
+  await expect(app.button('Snooze, 2 songs')).toBeFocused();
 });
 
 test('the Player seeks with the arrows, and Escape closes one layer at a time', async ({ app }) => {

@@ -17,9 +17,10 @@ export interface Frame {
 
 export const canRecord = spawnSync('parec', ['--version']).status === 0;
 
-function frameOf(samples: number[]): Frame {
+/** `before` is the last sample of the previous frame: the wave may cross zero between the two. */
+function frameOf(samples: number[], before: number): Frame {
   const power = samples.reduce((sum, sample) => sum + sample ** 2, 0) / samples.length;
-  const crossings = samples.filter((sample, at) => sample < 0 && (samples[at - 1] ?? -1) >= 0);
+  const crossings = samples.filter((sample, at) => sample < 0 && (samples[at - 1] ?? before) >= 0);
   return { amplitude: Math.sqrt(2 * power), hertz: (crossings.length * 1000) / FRAME_MS };
 }
 
@@ -53,12 +54,14 @@ export class Loudspeaker {
     const format = ['--format=float32le', `--rate=${RATE}`, '--channels=1', '--latency-msec=50'];
     const recorder = spawn('parec', ['-d', 'out.monitor', ...format], { env: this.env });
     this.processes.unshift(recorder);
+    let lastSample = 0;
     recorder.stdout.on('readable', () => {
       for (let bytes: Buffer | null; (bytes = recorder.stdout.read(4 * FRAME_SAMPLES));) {
         const samples = Array.from({ length: bytes.length >> 2 }, (_, at) =>
           bytes!.readFloatLE(4 * at),
         );
-        this.frames.push(frameOf(samples));
+        this.frames.push(frameOf(samples, lastSample));
+        lastSample = samples.at(-1)!;
       }
     });
     return this;

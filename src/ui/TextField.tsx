@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { useState, type ComponentProps, type ReactNode } from 'react';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { Platform, StyleSheet, TextInput, View } from 'react-native';
 import { fonts } from './fonts';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -16,10 +16,24 @@ interface Props extends Omit<ComponentProps<typeof TextInput>, 'style' | 'onFocu
   trailing?: ReactNode;
 }
 
-export function TextField({ label, hideLabel, error, icon, trailing, ...input }: Props) {
+export function TextField({
+  label,
+  hideLabel,
+  error,
+  icon,
+  trailing,
+  selectTextOnFocus,
+  ...input
+}: Props) {
   const colors = useColors();
   const [focused, setFocused] = useState(false);
   const borderColor = error ? colors.danger : focused ? colors.accent : colors.tonal;
+  const isWeb = Platform.OS === 'web';
+  const onFocus = ({ target }: { target: unknown }) => {
+    setFocused(true);
+    // react-native-web selects a moment later, so that the first letters typed are overwritten.
+    if (selectTextOnFocus && isWeb && target instanceof HTMLInputElement) target.select();
+  };
   return (
     <View style={styles.field}>
       {!hideLabel && (
@@ -34,7 +48,8 @@ export function TextField({ label, hideLabel, error, icon, trailing, ...input }:
           aria-invalid={Boolean(error)}
           placeholderTextColor={colors.secondary}
           cursorColor={colors.accent}
-          onFocus={() => setFocused(true)}
+          selectTextOnFocus={selectTextOnFocus && !isWeb}
+          onFocus={onFocus}
           onBlur={() => setFocused(false)}
           style={[styles.input, fonts.regular, { color: colors.text }]}
           {...input}
