@@ -1,6 +1,7 @@
 import { writeFileSync } from 'node:fs';
 import path from 'node:path';
-import { writeSongs } from '../tools/sample-music/index.mjs';
+import { drawCover, writeSongs } from '../tools/sample-music/index.mjs';
+import { startWithSilentMusic } from './support/silentMusic';
 import { openPlayer, seekTo, songOrder, secondsOf, tab } from './support/steps';
 import { expect, expectAccessible, test } from './support/test';
 import { touchDragTo } from './support/touch';
@@ -167,4 +168,21 @@ test('a Recently Played card opens its menu by the menu key and the right button
     await app.button('Close').click();
     await expect(app.page.getByRole('dialog')).toHaveCount(0);
   }
+});
+
+test('covers that waited during a fling are there once the list stops', async ({ app }) => {
+  const names = Array.from({ length: 50 }, (_, at) => `Zither ${at}`);
+  await startWithSilentMusic(
+    app,
+    names.map((title) => ({
+      path: `${title}/song.mp3`,
+      title,
+      album: title,
+      cover: Buffer.concat([drawCover('Tides'), Buffer.from(title)]),
+    })),
+  );
+  await tab(app, 'Library');
+  await app.button(/^Blue Hour,/).hover();
+  for (let turns = 0; turns < 10; turns++) await app.page.mouse.wheel(0, 600);
+  await expect(app.button(/^Zither 49,/).locator('img')).toBeVisible();
 });

@@ -23,14 +23,18 @@ export function createCoverUrls(covers: Pick<CoverStore, 'urlOf'>) {
 
 export const CoversContext = createContext<ReturnType<typeof createCoverUrls> | null>(null);
 
+/** True while covers that are not yet known should wait. */
+export const CoversWaitContext = createContext(false);
+
 /** Undefined while it is being looked up; null when there is no picture. */
 export function useCoverUrl(artwork: string | null): string | null | undefined {
   const covers = use(CoversContext);
+  const waits = use(CoversWaitContext);
   const [found, setFound] = useState<{ artwork: string; url: string | null }>();
   const known = artwork === null || !covers ? null : covers.known(artwork);
 
   useEffect(() => {
-    if (artwork === null || known !== undefined) return;
+    if (artwork === null || known !== undefined || waits) return;
     let wanted = true;
     void covers
       ?.lookUp(artwork)
@@ -39,7 +43,7 @@ export function useCoverUrl(artwork: string | null): string | null | undefined {
     return () => {
       wanted = false;
     };
-  }, [covers, artwork, known]);
+  }, [covers, artwork, known, waits]);
 
   return found?.artwork === artwork ? found.url : known;
 }
@@ -47,10 +51,12 @@ export function useCoverUrl(artwork: string | null): string | null | undefined {
 /** Looks up the covers of items that are about to be drawn. */
 export function useCoversAhead(items: unknown[]) {
   const covers = use(CoversContext);
+  const waits = use(CoversWaitContext);
   useEffect(() => {
+    if (waits) return;
     for (const item of items) {
       if (item instanceof Object && 'artwork' in item && typeof item.artwork === 'string')
         void covers?.lookUp(item.artwork);
     }
-  }, [covers, items]);
+  }, [covers, items, waits]);
 }

@@ -16,6 +16,7 @@ import {
   type ScrollViewProps,
 } from 'react-native';
 import { Button } from '../../../ui/Button';
+import { CoversWaitContext } from '../../../ui/coverUrls';
 import { EmptyState } from '../../../ui/EmptyState';
 import { PullToRefresh } from '../../../ui/PullToRefresh';
 import { strings } from '../../../ui/strings';
@@ -23,6 +24,7 @@ import { space } from '../../../ui/tokens';
 import { useSize } from '../../../ui/useSize';
 import { useSnapshot, type ListSource } from './listSource';
 import { QuickScroller, SCROLLER_GUTTER } from './QuickScroller';
+import { useFling } from './useFling';
 import { VisibleRows, type Grid, type RenderItem } from './VisibleRows';
 
 export interface RowsHandle {
@@ -60,6 +62,7 @@ export function PagedRows<Item>({ ref, ...props }: PagedRowsProps<Item>) {
   const [frame, onFrameLayout] = useSize();
   const [headerSize, onHeaderLayout] = useSize();
   const [topLine, setTopLine] = useState(0);
+  const [isFlinging, onMoved] = useFling();
 
   const count = snapshot?.count ?? 0;
   const hasScroller = props.quickScroller === true && count >= FEWEST_FOR_SCROLLER;
@@ -70,6 +73,8 @@ export function PagedRows<Item>({ ref, ...props }: PagedRowsProps<Item>) {
 
   const onScroll: ScrollViewProps['onScroll'] = ({ nativeEvent: { contentOffset } }) => {
     const below = contentOffset.y - headerSize.height;
+    // In a grid the covers are what the listener looks for.
+    if (columns === 1) onMoved(contentOffset.y);
     // As a transition, drawing new rows gives way to the next frame.
     startTransition(() => {
       setTopLine(Math.max(0, Math.round(below / lineHeight)));
@@ -101,12 +106,14 @@ export function PagedRows<Item>({ ref, ...props }: PagedRowsProps<Item>) {
         ) : (
           <>
             <View onLayout={onHeaderLayout}>{header?.(count)}</View>
-            <VisibleRows
-              snapshot={snapshot}
-              grid={grid}
-              topLine={topLine}
-              renderItem={props.renderItem}
-            />
+            <CoversWaitContext value={isFlinging}>
+              <VisibleRows
+                snapshot={snapshot}
+                grid={grid}
+                topLine={topLine}
+                renderItem={props.renderItem}
+              />
+            </CoversWaitContext>
             {props.footer}
           </>
         )}
