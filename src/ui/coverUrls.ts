@@ -4,19 +4,20 @@ import { isRemoteArtwork, type CoverStore } from '../core/library/coverStore';
 /** Remembers where covers are, so that one that was found before is there in the first drawing. */
 export function createCoverUrls(covers: Pick<CoverStore, 'urlOf'>) {
   const known = new Map<string, string>();
-  const pending = new Map<string, Promise<string | null>>();
+  const lookups = new Map<string, Promise<string | null>>();
   async function find(artwork: string) {
     const url = await covers.urlOf(artwork).catch(() => null);
-    pending.delete(artwork);
     // Whether a streaming cover may be fetched depends on the account.
     if (url !== null && !isRemoteArtwork(artwork)) known.set(artwork, url);
+    else lookups.delete(artwork);
     return url;
   }
   return {
     known: (artwork: string) => known.get(artwork),
-    async lookUp(artwork: string): Promise<string | null> {
-      if (!known.has(artwork) && !pending.has(artwork)) pending.set(artwork, find(artwork));
-      return known.get(artwork) ?? (await pending.get(artwork)) ?? null;
+    lookUp(artwork: string): Promise<string | null> {
+      const lookup = lookups.get(artwork) ?? find(artwork);
+      lookups.set(artwork, lookup);
+      return lookup;
     },
   };
 }

@@ -41,9 +41,9 @@ describe('when the app is started again while Spotify plays on', () => {
 });
 
 describe('a pause that cannot be sent', () => {
-  async function duringOutage(act, queue = ['Quay Lamps', 'Low Water']) {
+  async function duringOutage(act) {
     const linked = await startLinked();
-    await linked.playQueue(...queue);
+    await linked.playQueue('Quay Lamps', 'Low Water');
     await linked.listen(3000);
     linked.standIn.offline = true;
     await linked.finish(act(linked));
