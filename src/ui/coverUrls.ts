@@ -52,12 +52,10 @@ export function useCoverUrl(artwork: string | null): string | null | undefined {
 /** Looks up the covers of items that are about to be drawn. */
 export function useCoversAhead(items: unknown[]) {
   const covers = use(CoversContext);
-  const waits = use(CoversWaitContext);
   useEffect(() => {
-    if (waits) return;
     for (const item of items) {
       if (item instanceof Object && 'artwork' in item && typeof item.artwork === 'string')
         void covers?.lookUp(item.artwork);
     }
-  }, [covers, items, waits]);
+  }, [covers, items]);
 }

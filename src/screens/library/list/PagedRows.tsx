@@ -1,6 +1,5 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import {
-  startTransition,
   useImperativeHandle,
   useRef,
   useState,
@@ -15,8 +14,8 @@ import {
   View,
   type ScrollViewProps,
 } from 'react-native';
+import { createStore } from 'zustand';
 import { Button } from '../../../ui/Button';
-import { CoversWaitContext } from '../../../ui/coverUrls';
 import { EmptyState } from '../../../ui/EmptyState';
 import { PullToRefresh } from '../../../ui/PullToRefresh';
 import { strings } from '../../../ui/strings';
@@ -24,7 +23,6 @@ import { space } from '../../../ui/tokens';
 import { useSize } from '../../../ui/useSize';
 import { useSnapshot, type ListSource } from './listSource';
 import { QuickScroller, SCROLLER_GUTTER } from './QuickScroller';
-import { useFling } from './useFling';
 import { VisibleRows, type Grid, type RenderItem } from './VisibleRows';
 
 export interface RowsHandle {
@@ -61,8 +59,7 @@ export function PagedRows<Item>({ ref, ...props }: PagedRowsProps<Item>) {
   const window = useWindowDimensions();
   const [frame, onFrameLayout] = useSize();
   const [headerSize, onHeaderLayout] = useSize();
-  const [topLine, setTopLine] = useState(0);
-  const [isFlinging, onMoved] = useFling();
+  const [position] = useState(() => createStore(() => 0));
 
   const count = snapshot?.count ?? 0;
   const hasScroller = props.quickScroller === true && count >= FEWEST_FOR_SCROLLER;
@@ -72,14 +69,9 @@ export function PagedRows<Item>({ ref, ...props }: PagedRowsProps<Item>) {
   const { columns, lineHeight } = grid;
 
   const onScroll: ScrollViewProps['onScroll'] = ({ nativeEvent: { contentOffset } }) => {
-    const below = contentOffset.y - headerSize.height;
-    // In a grid the covers are what the listener looks for.
-    if (columns === 1) onMoved(contentOffset.y);
-    // As a transition, drawing new rows gives way to the next frame.
-    startTransition(() => {
-      setTopLine(Math.max(0, Math.round(below / lineHeight)));
-      onHeaderHidden?.(below > -lineHeight);
-    });
+    const y = contentOffset.y - headerSize.height;
+    position.setState(y);
+    onHeaderHidden?.(y > -lineHeight);
   };
   const jumpTo = (index: number) => {
     const y = index === 0 ? 0 : headerSize.height + Math.floor(index / columns) * lineHeight;
@@ -106,14 +98,12 @@ export function PagedRows<Item>({ ref, ...props }: PagedRowsProps<Item>) {
         ) : (
           <>
             <View onLayout={onHeaderLayout}>{header?.(count)}</View>
-            <CoversWaitContext value={isFlinging}>
-              <VisibleRows
-                snapshot={snapshot}
-                grid={grid}
-                topLine={topLine}
-                renderItem={props.renderItem}
-              />
-            </CoversWaitContext>
+            <VisibleRows
+              snapshot={snapshot}
+              grid={grid}
+              position={position}
+              renderItem={props.renderItem}
+            />
             {props.footer}
           </>
         )}
@@ -122,7 +112,8 @@ export function PagedRows<Item>({ ref, ...props }: PagedRowsProps<Item>) {
         <QuickScroller
           source={source}
           count={count}
-          topIndex={topLine * columns + columns - 1}
+          position={position}
+          indexAt={(y) => (Math.max(0, Math.round(y / lineHeight)) + 1) * columns - 1}
           onJump={jumpTo}
         />
       )}

@@ -7,6 +7,7 @@ import { useColors } from '../../../ui/theme';
 import { radius, size, space } from '../../../ui/tokens';
 import { useSize } from '../../../ui/useSize';
 import { useSections, type ListSource } from './listSource';
+import { useScrolled, type ScrollPosition } from './scrollPosition';
 
 /** What the rows give up. Their own margin makes up the rest of the scroller's width. */
 export const SCROLLER_GUTTER = 20;
@@ -27,12 +28,14 @@ function evenStops(count: number): Section[] {
 interface Props {
   source: ListSource<unknown>;
   count: number;
-  topIndex: number;
+  position: ScrollPosition;
+  /** The last item of the top line, at a scroll position. */
+  indexAt: (y: number) => number;
   onJump: (index: number) => void;
 }
 
 /** An upright tuning scale. Keyboards and screen readers use the jump button instead. */
-export function QuickScroller({ source, count, topIndex, onJump }: Props) {
+export function QuickScroller({ source, count, position, indexAt, onJump }: Props) {
   const colors = useColors();
   const sections = useSections(source);
   const [room, onLayout] = useSize();
@@ -40,7 +43,10 @@ export function QuickScroller({ source, count, topIndex, onJump }: Props) {
 
   const stops = sections?.length === 0 ? evenStops(count) : (sections ?? []);
   const stopHeight = Math.min(ROOMIEST_STOP, room.height / Math.max(1, stops.length));
-  const current = held ?? stops.findLastIndex(({ index }) => index <= topIndex);
+  const reached = useScrolled(position, (y) =>
+    stops.findLastIndex(({ index }) => index <= indexAt(y)),
+  );
+  const current = held ?? reached;
   const heldLabel = held !== null && stops[held]?.label;
 
   const tuneTo = ({ y }: { y: number }) => {

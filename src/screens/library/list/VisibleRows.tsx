@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
 import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useCoversAhead } from '../../../ui/coverUrls';
+import { CoversWaitContext, useCoversAhead } from '../../../ui/coverUrls';
 import type { Snapshot } from './listSource';
+import { useScrolled, type ScrollPosition } from './scrollPosition';
+import { useFling } from './useFling';
 import { usePages } from './usePages';
 
 export interface Grid {
@@ -20,41 +22,55 @@ export type RenderItem<Item> = (
 
 /** Drawn beyond each end of the window, so that ordinary scrolling never shows a gap. */
 const OVERSCAN = 256;
+/** New lines come this many pixels at a time, as each redrawing has a cost of its own. */
+const STRIDE = 200;
 const LINES_AHEAD = 6;
 
 interface Props<Item> {
   snapshot: Snapshot<Item>;
   grid: Grid;
-  topLine: number;
+  position: ScrollPosition;
   renderItem: RenderItem<Item>;
 }
 
 /** As tall as the whole list, but holds only the items near the window. */
-export function VisibleRows<Item>({ snapshot, grid, topLine, renderItem }: Props<Item>) {
+export function VisibleRows<Item>({ snapshot, grid, position, renderItem }: Props<Item>) {
   const { columns, lineHeight, margin, itemSize } = grid;
   const { height } = useWindowDimensions();
   const lines = Math.ceil(snapshot.count / columns);
+  const stride = Math.max(1, Math.floor(STRIDE / lineHeight));
+  const topLine = useScrolled(
+    position,
+    (y) => Math.max(0, Math.round(y / lineHeight / stride)) * stride,
+  );
+  // In a grid the covers are what the listener looks for.
+  const coversWait = useFling(position) && columns === 1;
   const from = Math.max(0, Math.min(topLine, lines) - Math.ceil(OVERSCAN / lineHeight)) * columns;
-  const to = Math.min(snapshot.count, (topLine + Math.ceil(height / lineHeight) + 1) * columns);
+  const to = Math.min(
+    snapshot.count,
+    (topLine + Math.ceil(height / lineHeight) + stride) * columns,
+  );
   const read = usePages(snapshot, from, Math.min(snapshot.count, to + LINES_AHEAD * columns));
   const items = read.slice(0, Math.max(0, to - from));
-  useCoversAhead(read.slice(items.length));
+  useCoversAhead(coversWait ? [] : read.slice(items.length));
   return (
     <View style={{ height: lines * lineHeight, marginHorizontal: margin }}>
-      {items.map(
-        (item, offset) =>
-          item !== undefined && (
-            <Cell
-              key={from + offset}
-              item={item}
-              index={from + offset}
-              columns={columns}
-              lineHeight={lineHeight}
-              itemSize={itemSize}
-              renderItem={renderItem}
-            />
-          ),
-      )}
+      <CoversWaitContext value={coversWait}>
+        {items.map(
+          (item, offset) =>
+            item !== undefined && (
+              <Cell
+                key={from + offset}
+                item={item}
+                index={from + offset}
+                columns={columns}
+                lineHeight={lineHeight}
+                itemSize={itemSize}
+                renderItem={renderItem}
+              />
+            ),
+        )}
+      </CoversWaitContext>
     </View>
   );
 }

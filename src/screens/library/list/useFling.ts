@@ -1,27 +1,28 @@
-import { startTransition, useEffect, useRef, useState } from 'react';
+import { startTransition, useEffect, useState } from 'react';
+import type { ScrollPosition } from './scrollPosition';
 
 /** About two windowfuls a second, at which a row's small cover cannot be made out. */
 const FLING_PIXELS_PER_MS = 1.5;
 const SETTLED_AFTER_MS = 150;
 
-/** Whether a list is flying past. Give `onMoved` each scroll position. */
-export function useFling() {
+/** Whether a list is flying past. */
+export function useFling(position: ScrollPosition): boolean {
   const [isFlinging, setFlinging] = useState(false);
-  const last = useRef({ y: 0, at: 0 });
-  const settling = useRef<ReturnType<typeof setTimeout>>(undefined);
-  useEffect(() => () => clearTimeout(settling.current), []);
-
-  const onMoved = (y: number) => {
-    const at = Date.now();
-    const isFast = Math.abs(y - last.current.y) > FLING_PIXELS_PER_MS * (at - last.current.at);
-    last.current = { y, at };
-    if (!isFast) return;
-    startTransition(() => setFlinging(true));
-    clearTimeout(settling.current);
-    settling.current = setTimeout(
-      () => startTransition(() => setFlinging(false)),
-      SETTLED_AFTER_MS,
-    );
-  };
-  return [isFlinging, onMoved] as const;
+  useEffect(() => {
+    let movedAt = 0;
+    let settling: ReturnType<typeof setTimeout> | undefined;
+    const unsubscribe = position.subscribe((y, before) => {
+      const isFast = Math.abs(y - before) > FLING_PIXELS_PER_MS * (Date.now() - movedAt);
+      movedAt = Date.now();
+      if (!isFast) return;
+      startTransition(() => setFlinging(true));
+      clearTimeout(settling);
+      settling = setTimeout(() => startTransition(() => setFlinging(false)), SETTLED_AFTER_MS);
+    });
+    return () => {
+      unsubscribe();
+      clearTimeout(settling);
+    };
+  }, [position]);
+  return isFlinging;
 }
