@@ -6,6 +6,7 @@ import {
   secretStoreContract,
 } from '../contracts/storage';
 import { clockContract } from '../contracts/system';
+import { runBlobWorkerHere } from './sameThreadWorker';
 
 // The browser tests use these adapters in Chromium. Here the few calls that Node lacks are faked.
 const pictures = new Map();
@@ -15,10 +16,12 @@ const link = { download: '', href: '', click: jest.fn() };
 const channel = new MessageChannel();
 
 jest.doMock('idb-keyval', () => ({
-  createStore: () => pictures.clear(),
+  createStore: () => undefined,
   get: async (name) => pictures.get(name),
   set: async (name, picture) => void pictures.set(name, picture),
 }));
+beforeEach(() => pictures.clear());
+runBlobWorkerHere();
 jest.doMock('browser-fs-access', () => ({
   fileOpen: async () => toPick.shift() ?? Promise.reject(new DOMException('', 'AbortError')),
 }));

@@ -6,6 +6,7 @@ import {
   type MusicSource,
 } from '../../core/library/musicSource';
 import { walkFolders } from '../../core/library/walkFolders';
+import { blobs } from './blobs';
 import { openChoice, pickFolder, type Choice, type ChosenFolder } from './browserFolder';
 
 const MEDIA_TYPES: Record<AudioFormat, string> = {
@@ -74,7 +75,7 @@ export function createMusicSource(): MusicSource {
       return {
         size: file.size,
         read: async (position, length) =>
-          new Uint8Array(await file.slice(position, position + length).arrayBuffer()),
+          new Uint8Array(await blobs.readRange(file, position, length)),
         close: () => undefined,
       };
     },
