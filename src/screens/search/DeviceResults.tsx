@@ -51,17 +51,17 @@ export function DeviceResults({ query }: { query: string }) {
   }
   if (!data) return null;
 
-  const { asked, tracks, exact, others } = data;
+  const { asked, tracks, best, others } = data;
   const expanded = expandedFor === query;
   const songs = expanded ? tracks : tracks.slice(0, SONGS_AT_FIRST);
   const groups = expanded ? others : others.slice(0, GROUPS_AT_FIRST);
-  const total = exact.length + tracks.length + others.length;
+  const total = best.length + tracks.length + others.length;
   const trackIds = tracks.map(({ id }) => id);
 
   return (
     <Section first title={onThisDevice}>
       {total === 0 && <EmptyState icon={SearchX} title={nothingFor(asked)} message={nothingHint} />}
-      <GroupRows groups={exact} />
+      <GroupRows groups={best} />
       {songs.map((track, index) => (
         <SongRow
           key={track.id}
@@ -70,7 +70,7 @@ export function DeviceResults({ query }: { query: string }) {
         />
       ))}
       <GroupRows groups={groups} />
-      {exact.length + songs.length + groups.length < total && (
+      {best.length + songs.length + groups.length < total && (
         <Button
           kind="quiet"
           label={showAll(total)}

@@ -1,5 +1,5 @@
-import { fold } from '../../core/search/fold';
 import type { Search } from '../../core/search/search';
+import { CLOSENESS, closenessOf } from '../../core/search/typed/closeness';
 import { strings } from '../../ui/strings';
 import type { DetailRoutes } from '../shell/routes';
 
@@ -14,8 +14,8 @@ export interface GroupResult {
 
 export type Found = Awaited<ReturnType<Search['find']>>;
 
-/** Those named exactly as typed are the best matches, and go above the songs. */
-export function groupResults({ artists, albums, playlists, genres }: Found, query: string) {
+/** The best go above the songs: those named exactly as typed, or more nearly so than the first song. */
+export function groupResults({ tracks, artists, albums, playlists, genres }: Found, query: string) {
   const result = (
     page: GroupResult['page'],
     { id, name, artwork = null }: { id: number; name: string; artwork?: string | null },
@@ -35,7 +35,9 @@ export function groupResults({ artists, albums, playlists, genres }: Found, quer
     ...kinds.flatMap((kind) => kind.slice(0, 1)),
     ...kinds.flatMap((kind) => kind.slice(1)),
   ];
-  const typed = fold(query);
-  const exact = all.filter(({ name }) => fold(name) === typed).slice(0, 2);
-  return { exact, others: all.filter((group) => !exact.includes(group)) };
+  const firstSong = tracks[0] ? closenessOf(query, tracks[0].title) : CLOSENESS.apart;
+  const closeness = all.map(({ name }) => closenessOf(query, name));
+  const needed = Math.max(Math.min(firstSong + 1, CLOSENESS.exact), ...closeness);
+  const best = all.filter((_, at) => closeness[at] === needed).slice(0, 2);
+  return { best, others: all.filter((group) => !best.includes(group)) };
 }
