@@ -41,13 +41,47 @@ test('"most played" goes by what was heard, and "recently added" by the latest s
   expect(app.state().track!.title).toBe('Blue Hour');
 });
 
-test.each(['the paper lanterns low water', 'paper lanterns low water'])(
-  'the artist may come first: "play %s"',
-  async (name) => {
-    const { say } = await start();
-    expect(await say(`play ${name}`)).toBe('Playing Low Water by The Paper Lanterns');
-  },
-);
+test.each([
+  ['the paper lanterns low water', 'Low Water by The Paper Lanterns'],
+  ['paper lanterns low water', 'Low Water by The Paper Lanterns'],
+  ['paper lanterns tides', 'the album Tides'],
+  ['tides the paper lanterns', 'the album Tides'],
+])('an artist needs no "by": "play %s"', async (name, played) => {
+  const { say } = await start();
+  expect(await say(`play ${name}`)).toBe(`Playing ${played}`);
+});
+
+test('"shuffle" takes the album that shares a song’s name, and "play" the song', async () => {
+  const { app, say } = await start();
+  putMusic([
+    { path: 'Moss/1.mp3', title: 'Moss Garden', album: 'Moss Garden', artist: 'Tin Owls' },
+  ]);
+  await Promise.all([app.scanner.rescan(), phone.advance(2000)]);
+  expect(await say('shuffle moss garden')).toBe('Shuffling the album Moss Garden');
+  expect(await say('play moss garden')).toBe('Playing Moss Garden by Tin Owls');
+});
+
+test('"add to the queue" goes to its end, and "next" after the current song', async () => {
+  const { app, say } = await start();
+  await app.playTrack(1);
+  expect(await say('add low water to the queue')).toMatch(/^Added Low Water by .* to the queue$/);
+  await say('play seven bridges next');
+  const { entries } = await app.player.wholeQueue();
+  const titleAt = async (at) => (await app.library.track(entries.at(at).trackId)).title;
+  expect([heard(), await titleAt(1), await titleAt(-1)]).toEqual([
+    ['First Ferry'],
+    'Seven Bridges',
+    'Low Water',
+  ]);
+});
+
+test('even loudness is switched off, and "undo" puts it back', async () => {
+  const { app, say } = await start();
+  expect(await say('turn off even loudness')).toBe('Even loudness off');
+  expect(app.settings.values.evenLoudness).toBe(false);
+  await say('undo');
+  expect(app.settings.values.evenLoudness).toBe(true);
+});
 
 test('a named level is set, and "undo" goes back', async () => {
   const { say } = await start();

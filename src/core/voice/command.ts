@@ -3,8 +3,8 @@ import type { TargetKind } from '../search/match';
 /** How the listener wants something played. */
 export interface PlayManner {
   shuffle?: boolean;
-  /** After the current song, keeping the queue. */
-  next?: boolean;
+  /** Keeps the queue, and joins it after the current song or at its end. */
+  queued?: 'next' | 'last';
 }
 
 export interface PlayName extends PlayManner {
@@ -15,6 +15,8 @@ export interface PlayName extends PlayManner {
   /** Alternatives that hold no command, whole: their "play" may have been misheard. */
   garbled?: string[];
 }
+
+export const COLLECTIONS: TargetKind[] = ['artist', 'album', 'playlist', 'folder', 'genre'];
 
 export type ListName = 'favorites' | 'songs' | 'mostPlayed' | 'recentlyAdded';
 
@@ -34,7 +36,7 @@ export type Command =
   | { intent: 'whatsPlaying' | 'undo' | 'cancel' | 'help' | 'unknown' }
   | { intent: 'find'; query: string }
   | { intent: 'addToPlaylist'; name: string }
-  | { intent: 'shuffle' | 'favorite'; on: boolean }
+  | { intent: 'shuffle' | 'favorite' | 'evenLoudness'; on: boolean }
   | { intent: 'repeat'; mode: 'off' | 'all' | 'one' }
   | { intent: 'seek'; byMs: number }
   | { intent: 'sleep'; after: number | 'endOfSong' | 'never' }

@@ -19,7 +19,7 @@ const done = (command: Control, undo?: Undo): Outcome => ({
 
 /** Carries out any command that names no music, through the same player that touch uses. */
 export async function performControl(deps: VoiceDeps, command: Control): Promise<Outcome> {
-  const { notices, player, volume } = deps;
+  const { notices, player, settings, volume } = deps;
   const { track } = player.store.getState();
   switch (command.intent) {
     case 'unknown':
@@ -42,6 +42,11 @@ export async function performControl(deps: VoiceDeps, command: Control): Promise
         ? stepVolume(volume, isDown ? -1 : 1)
         : setVolume(volume, command.toPercent));
       return { reply: { kind: 'volume', percent }, undo };
+    }
+    case 'evenLoudness': {
+      const { evenLoudness } = settings.values;
+      await settings.update({ evenLoudness: command.on });
+      return done(command, () => settings.update({ evenLoudness }));
     }
     case 'speed':
       return track?.source === 'stream' ? failed('speedIsFixed') : changeSpeed(deps, command);

@@ -19,7 +19,7 @@ export async function playName(
   local: Match,
   signal: AbortSignal,
 ): Promise<Outcome> {
-  const manner = { shuffle: request.shuffle, next: request.next };
+  const manner = { shuffle: request.shuffle, queued: request.queued };
   if (local.verdict === 'sure') return playTarget(deps, local.target, manner);
 
   let remote: SpotifyMatch = { verdict: 'none' };
@@ -63,7 +63,7 @@ export async function playTarget(
     const context = { type: target.kind, refId: target.id, label: target.name };
     return (await playCollection(deps, context, manner)) ? outcome : failed('nothingToPlay');
   }
-  if (manner.next) await deps.player.playNext([target.track.id]);
+  if (manner.queued) await playTracks(deps, [target.track.id], VOICE, manner);
   else await deps.actions.playWithRelated(target.track.id, VOICE);
   return outcome;
 }
@@ -103,7 +103,7 @@ async function playCollection(deps: VoiceDeps, context: PlaybackContext, manner:
   const { actions, library, settings } = deps;
   const canHoldSpotify = context.type === 'playlist' || context.type === 'favorites';
   const mustFilter = canHoldSpotify && !settings.values.voiceUsesSpotify;
-  if (!manner.next && !mustFilter) {
+  if (!manner.queued && !mustFilter) {
     return actions.playCollection(context, { shuffle: manner.shuffle ?? false });
   }
   const all = await actions.trackIdsIn(context);
@@ -117,9 +117,9 @@ function playTracks(
   { actions, player }: VoiceDeps,
   trackIds: TrackId[],
   context: PlaybackContext,
-  { next, shuffle = false }: PlayManner,
+  { queued, shuffle = false }: PlayManner,
 ): Promise<void> {
-  if (next) return player.playNext(trackIds);
+  if (queued) return queued === 'next' ? player.playNext(trackIds) : player.enqueue(trackIds);
   const first = shuffle ? Math.floor(Math.random() * trackIds.length) : 0;
   return actions.playTracks(trackIds, first, context, { shuffle });
 }

@@ -1,8 +1,8 @@
 import type { Match } from '../search/match';
 import type { Search } from '../search/search';
-import { titleByArtist } from './artistFirst';
-import { isPlayName, UNKNOWN, type Command, type PlayName } from './command';
+import { COLLECTIONS, isPlayName, UNKNOWN, type Command, type PlayName } from './command';
 import { parse } from './grammar/parse';
+import { titleByArtist } from './titleByArtist';
 
 export interface Understanding {
   command: Command;
@@ -48,8 +48,14 @@ export async function understand(
   return tentative && !isBorneOut ? NOT_UNDERSTOOD : { command, match, isClear };
 }
 
-async function matchName(search: Context['search'], { phrases, only, garbled }: PlayName) {
+async function matchName(search: Context['search'], request: PlayName) {
+  const { phrases, only, garbled, shuffle } = request;
   const match = await search.match(phrases, { only, garbled });
+  if (shuffle && !only && match.verdict === 'sure' && match.target.kind === 'track') {
+    // One song cannot be shuffled, so an album or an artist of its name is meant.
+    const namesake = await search.match(phrases, { only: COLLECTIONS, garbled });
+    if (match.exact ? isExact(namesake) : namesake.verdict === 'sure') return namesake;
+  }
   if (isExact(match) || only || !phrases[0]) return match;
   const reworded = await titleByArtist(search, phrases[0]);
   return reworded ? search.match([reworded]) : match;

@@ -132,6 +132,8 @@ function doneText(command: Control): string {
       return `Added to ${command.name}`;
     case 'shuffle':
       return command.on ? 'Shuffle on' : 'Shuffle off';
+    case 'evenLoudness':
+      return command.on ? 'Even loudness on' : 'Even loudness off';
     case 'favorite':
       return command.on ? 'Added to Favorites' : 'Removed from Favorites';
     case 'repeat':
@@ -157,7 +159,7 @@ export function voiceReplyText(reply: Reply): [headline: string, advice?: string
     case 'done':
       return [doneText(reply.command)];
     case 'playing': {
-      const { what, next, shuffle } = reply;
+      const { what, queued, shuffle } = reply;
       const lists = {
         favorites: 'your favorites',
         songs: 'all songs',
@@ -165,7 +167,8 @@ export function voiceReplyText(reply: Reply): [headline: string, advice?: string
         recentlyAdded: 'your newest songs',
       };
       const name = typeof what === 'string' ? lists[what] : targetName(what);
-      return [next ? `Up next: ${name}` : `${shuffle ? 'Shuffling' : 'Playing'} ${name}`];
+      if (queued) return [queued === 'next' ? `Up next: ${name}` : `Added ${name} to the queue`];
+      return [`${shuffle ? 'Shuffling' : 'Playing'} ${name}`];
     }
     case 'nowPlaying':
       return [trackName(reply.track), reply.track.album ?? undefined];
@@ -186,6 +189,7 @@ const SAID_ALOUD: Control['intent'][] = [
   'addToPlaylist',
   'shuffle',
   'repeat',
+  'evenLoudness',
   'sleep',
   'undo',
 ];

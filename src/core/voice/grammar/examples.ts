@@ -5,7 +5,7 @@ import { parse } from './parse';
 const TOPICS = {
   play: ['play', 'find', 'whatsPlaying'],
   control: ['pause', 'resume', 'next', 'previous', 'startOver', 'seek', 'shuffle', 'repeat'],
-  sound: ['volumeUp', 'volumeDown', 'setVolume', 'mute', 'unmute', 'speed'],
+  sound: ['volumeUp', 'volumeDown', 'setVolume', 'mute', 'unmute', 'speed', 'evenLoudness'],
   collect: ['favorite', 'addToPlaylist'],
   more: ['sleep', 'show', 'undo', 'cancel'],
 } satisfies Record<string, Intent[]>;

@@ -28,7 +28,7 @@ export interface Rule<Meaning = Command> {
 /** Words around a name that say what it is or how to play it: "the album …", "… next". */
 export interface Qualifier {
   say: Pattern;
-  adds: Pick<PlayName, 'only' | 'shuffle' | 'next'>;
+  adds: Pick<PlayName, 'only' | 'shuffle' | 'queued'>;
   example?: string;
 }
 

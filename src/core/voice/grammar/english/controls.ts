@@ -1,6 +1,6 @@
 import { UNKNOWN, type Command } from '../../command';
 import type { Rule } from '../grammar';
-import { loudness } from './loudness';
+import { evenLoudness, loudness } from './loudness';
 import { readDurationMs, readNumber } from './quantities';
 
 const DEFAULT_SKIP_MS = 15_000;
@@ -25,7 +25,7 @@ function speedOf(number: string): Command | null {
 /** These come before requests: "play at double speed" names no song. */
 export const timing: Rule[] = [
   {
-    say: ['sleep timer', '<off>'],
+    say: ['(sleep|the) timer', '<off>'],
     means: { intent: 'sleep', after: 'never' },
     example: 'Cancel the sleep timer',
   },
@@ -278,6 +278,7 @@ const pausing: Rule[] = [
 const refusal: Rule = { say: "^(don't|do not|never) * $", means: UNKNOWN };
 
 export const controls: Rule[] = [
+  ...evenLoudness,
   ...modes,
   refusal,
   ...seeking,

@@ -38,6 +38,18 @@ const levels: Rule[] = [
   },
 ];
 
+const EVEN_LOUDNESS = 'even loudness | replay gain | replaygain';
+
+/** These come first, because "turn off even loudness" has the words of "turn off the sound". */
+export const evenLoudness: Rule[] = [
+  {
+    say: [EVEN_LOUDNESS, '<off>'],
+    means: { intent: 'evenLoudness', on: false },
+    example: 'Even loudness off',
+  },
+  { say: `[enable|activate] (${EVEN_LOUDNESS})`, means: { intent: 'evenLoudness', on: true } },
+];
+
 export const loudness: Rule[] = [
   ...levels,
   {

@@ -1,10 +1,9 @@
 import type { TargetKind } from '../../../search/match';
-import { UNKNOWN, type Command } from '../../command';
+import { COLLECTIONS, UNKNOWN, type Command } from '../../command';
 import { findName, playName, type Qualifier, type Rule } from '../grammar';
 
 const FAVORITES: Command = { intent: 'play', list: 'favorites' };
 const ANYTHING: Command = { intent: 'play', list: 'songs', shuffle: true };
-const COLLECTIONS: TargetKind[] = ['artist', 'album', 'playlist', 'folder', 'genre'];
 
 /** Controls that begin like a request. They are exact, because whatever else follows is a name. */
 export const controlsAfterPlay: Rule[] = [
@@ -77,8 +76,13 @@ export const requests: Rule[] = [
   { say: '^<hear> (about|what|how|from|if|more about|your) * $', means: UNKNOWN },
   { say: '^<hear> {} $', means: playName },
   {
-    say: '^(queue|add) {} (next|to [the|my] queue) $',
-    means: (name) => ({ ...playName(name), next: true }),
+    say: '^(queue|add) {} next $',
+    means: (name) => ({ ...playName(name), queued: 'next' }),
+  },
+  {
+    say: '^(queue|add) {} to [the|my] queue [<thanks>] $',
+    means: (name) => ({ ...playName(name), queued: 'last' }),
+    example: 'Add Blue Hour to the queue',
   },
   {
     say: '^(find out|find|look up|search for) * ((this|that|the current) <song> | what <song>)',
@@ -118,7 +122,7 @@ export const qualifiers: Qualifier[] = [
   { say: '^{} (please|for me|thanks|thank you) $', adds: {} },
   {
     say: '^{} (next|after this [<song>|one]) $',
-    adds: { next: true },
+    adds: { queued: 'next' },
     example: 'Play Harbor Lights next',
   },
   { say: '^{} ((on|in) <shuffle> [mode]|shuffled|at random) $', adds: { shuffle: true } },

@@ -6,16 +6,18 @@ const withoutThe = (words: readonly string[]) => words.join(' ').replace(/^the /
 
 /**
  * "Neon Orchard Blue Hour" as the matcher knows it: "Blue Hour by Neon Orchard". With no "by" to
- * tell where one name ends, it takes a song that the words spell exactly.
+ * tell where one name ends, it takes a song or an album that the words spell exactly, in either order.
  */
 export async function titleByArtist(search: Pick<Search, 'find'>, phrase: string) {
   const words = spokenWordsOf(phrase);
   if (words.length < 2) return null;
-  const said = withoutThe(words);
-  for (const { title, artist } of (await search.find(phrase)).tracks) {
+  const wasSaid = (...names: string[][]) => withoutThe(names.flat()) === withoutThe(words);
+  const { tracks, albums } = await search.find(phrase);
+  for (const { title, artist } of [...tracks, ...albums]) {
     for (const titleWords of readingsOfTitle(title)) {
-      const spells = (name: string[]) => withoutThe([...name, ...titleWords]) === said;
-      const name = readingsOfArtist(artist).find(spells);
+      const name = readingsOfArtist(artist).find(
+        (artistWords) => wasSaid(artistWords, titleWords) || wasSaid(titleWords, artistWords),
+      );
       if (name) return [...titleWords, 'by', ...name].join(' ');
     }
   }
