@@ -163,7 +163,7 @@ describe('work', () => {
     folder.scanner.store.subscribe(({ done, total }) => progress.add(`${done}/${total}`));
     await folder.scan();
     expect(openedAtWrite[0]).toBe(12);
-    expect([...progress]).toEqual(['0/0', '0/288', '250/288', '288/288']);
+    expect([...progress]).toEqual(['0/0', '12/300', '262/300', '300/300']);
   });
 
   test('scans never overlap, and a request during one is not lost', async () => {

@@ -52,6 +52,7 @@ export class Scan {
   private readonly newProblems: Problem[] = [];
   /** Rows whose file is gone or changed, until a song takes them over. */
   private readonly unclaimed = new Set<TrackId>();
+  private filesRead = 0;
 
   constructor(
     private readonly deps: ScanDeps,
@@ -86,11 +87,11 @@ export class Scan {
     for (const id of changed) this.unclaimed.add(id);
     if (files.length > 0) await this.claims.offer(db, [...gone.map(({ id }) => id), ...changed]);
 
-    let done = 0;
-    this.onProgress(done, files.length);
+    const total = this.filesRead + files.length;
+    this.onProgress(this.filesRead, total);
     await this.pace.inParts(files, FILES_PER_WRITE, async (part) => {
       await this.readAndStore(part, survey);
-      this.onProgress((done += part.length), files.length);
+      this.onProgress(this.filesRead, total);
     });
     await this.pace.inParts(await this.claims.settle(), FILES_PER_WRITE, (songs) =>
       this.store(songs, [], []),
@@ -172,6 +173,7 @@ export class Scan {
       problems,
     );
     this.report(problems, survey);
+    this.filesRead += files.length;
   }
 
   private async store(songs: SongToStore[], readPaths: string[], problems: StoredProblem[]) {
