@@ -68,10 +68,15 @@ describe('LRC', () => {
 });
 
 describe("a song's lyrics", () => {
-  async function lyricsOf(file: string, lyrics: string | undefined, lrc?: string | Uint8Array) {
+  async function lyricsOf(
+    file: string,
+    lyrics: string | undefined,
+    lrc?: string | Uint8Array,
+    extension = 'lrc',
+  ) {
     const folder = await scannedFolder([{ path: file, lyrics, seconds: 1 }], 0);
     const [song] = await folder.scan();
-    if (lrc) folder.put(file.replace(/\w+$/, 'lrc'), lrc);
+    if (lrc) folder.put(file.replace(/\w+$/, extension), lrc);
     return folder.library.lyricsOf(song!.id);
   }
 
@@ -97,6 +102,10 @@ describe("a song's lyrics", () => {
       expect(await lyricsOf('v1.2.mp3', '[00:01.00]Tagged', lrc)).toEqual(timed([2000, 'Café']));
     },
   );
+
+  test('come from an .LRC file', async () => {
+    expect(await lyricsOf('A.MP3', undefined, '[00:02.00]La', 'LRC')).toEqual(timed([2000, 'La']));
+  });
 
   test('are the timed ones where only the tags have times', async () => {
     expect(await lyricsOf('a.mp3', '[00:01.00]Tagged', 'Plain')).toEqual(timed([1000, 'Tagged']));

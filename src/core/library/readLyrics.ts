@@ -27,8 +27,9 @@ function lyricsInTags({ native, common }: IAudioMetadata): (Lyrics | null)[] {
 
 /** Read when asked for, so an edit shows at once. Timed lyrics win, and then the .lrc file's. */
 export async function readLyrics(source: MusicSource, song: FileRef): Promise<Lyrics | null> {
-  const lrcPath = `${withoutExtension(song.path ?? song.uri)}.lrc`;
-  const lrc = await readCompanion(source, lrcPath, LIMITS.lyricsBytes);
+  const name = withoutExtension(song.path ?? song.uri);
+  const read = (path: string) => readCompanion(source, path, LIMITS.lyricsBytes);
+  const lrc = (await read(`${name}.lrc`)) ?? (await read(`${name}.LRC`));
   const metadata = await withFile(source, song, readMetadata).catch(() => null);
   const found = [
     lrc && parseLyrics(ensureString(lrc)),
