@@ -71,11 +71,10 @@ test('a folder that is removed and put back brings its favorites with it', async
 
 /** Runs in the page: one file's bytes never arrive, which holds a scan in its middle. */
 function stallOneFile() {
-  const { slice } = File.prototype;
-  File.prototype.slice = function (...range) {
-    const part = slice.apply(this, range);
-    if (this.name === 'Slow.mp3') part.arrayBuffer = () => new Promise(() => undefined);
-    return part;
+  const { getFileHandle } = FileSystemDirectoryHandle.prototype;
+  FileSystemDirectoryHandle.prototype.getFileHandle = function (name, options) {
+    const stalls = name === 'Slow.mp3' && !options?.create;
+    return stalls ? new Promise(() => undefined) : getFileHandle.call(this, name, options);
   };
 }
 
