@@ -13,7 +13,7 @@ const executablePath =
     )
     .find(existsSync);
 
-export const PHONE = { viewport: { width: 390, height: 844 }, hasTouch: true };
+const PHONE = { viewport: { width: 390, height: 844 }, hasTouch: true };
 export const DESKTOP = { viewport: { width: 1280, height: 800 }, hasTouch: false };
 
 /** A profile on disk, so that storage behaves as it does for a listener, restarts included. */

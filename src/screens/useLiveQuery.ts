@@ -3,15 +3,6 @@ import type { Database, Topic } from '../core/db/database';
 
 type Options<Data> = Pick<UseQueryOptions<Data>, 'enabled' | 'placeholderData' | 'gcTime'>;
 
-/** The options of a live query, for `useQueries` and prefetching. */
-export function liveQuery<Data>(
-  topics: readonly Topic[],
-  key: readonly unknown[],
-  read: () => Promise<Data>,
-) {
-  return { queryKey: key, queryFn: read, meta: { topics } };
-}
-
 /** Reads from the database, and again whenever a stored change touches one of `topics`. */
 export function useLiveQuery<Data>(
   topics: readonly Topic[],
@@ -19,7 +10,7 @@ export function useLiveQuery<Data>(
   read: () => Promise<Data>,
   options?: Options<Data>,
 ) {
-  return useQuery({ ...liveQuery(topics, key, read), ...options });
+  return useQuery({ queryKey: key, queryFn: read, meta: { topics }, ...options });
 }
 
 export function createQueryClient(db: Database): QueryClient {

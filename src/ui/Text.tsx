@@ -15,7 +15,7 @@ interface Props extends TextProps {
   heading?: 1 | 2 | 3;
 }
 
-export function textStyle(variant: TextVariant): TextStyle {
+function textStyle(variant: TextVariant): TextStyle {
   const { weight, ...metrics } = typeScale[variant];
   // Right-to-left titles keep their own direction but line up with their neighbours.
   return { ...metrics, ...fonts[weight], textAlign: 'left' };
