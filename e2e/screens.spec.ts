@@ -170,7 +170,9 @@ test('a Recently Played card opens its menu by the menu key and the right button
   }
 });
 
-test('covers that waited during a fling are there once the list stops', async ({ app }) => {
+test('after a fling the rows have their covers and their order, and play their own songs', async ({
+  app,
+}) => {
   const names = Array.from({ length: 50 }, (_, at) => `Zither ${at}`);
   await startWithSilentMusic(
     app,
@@ -183,6 +185,16 @@ test('covers that waited during a fling are there once the list stops', async ({
   );
   await tab(app, 'Library');
   await app.button(/^Blue Hour,/).hover();
+  await app.button(/^Blue Hour,/).focus();
   for (let turns = 0; turns < 10; turns++) await app.page.mouse.wheel(0, 600);
   await expect(app.button(/^Zither 49,/).locator('img')).toBeVisible();
+
+  const rows = app.button(/^More for /);
+  await expect(async () => {
+    const tops = await rows.evaluateAll((all) => all.map((row) => row.getBoundingClientRect().top));
+    expect(tops).toEqual(tops.toSorted((a, b) => a - b));
+  }).toPass();
+  await expect(app.page.locator('button:focus')).toHaveCount(0);
+  await app.button(/^Zither 45,/).click();
+  await expect(app.button(/^Open player/)).toContainText('Zither 45');
 });

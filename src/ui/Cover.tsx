@@ -38,7 +38,8 @@ export function Cover({ artwork, name, size = sizes.rowCover, round, icon }: Pro
       {url === undefined ? null : url === null || url === brokenUrl ? (
         <Tile name={name} size={size} icon={icon} />
       ) : (
-        <Picture url={url} size={size} whole={whole} onError={() => setBrokenUrl(url)} />
+        // Without the key, the last picture would stay until this one has loaded.
+        <Picture key={url} url={url} size={size} whole={whole} onError={() => setBrokenUrl(url)} />
       )}
     </View>
   );

@@ -1,6 +1,7 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { CoversWaitContext, useCoversAhead } from '../../../ui/coverUrls';
+import { useCells } from './cells';
 import type { Snapshot } from './listSource';
 import { useScrolled, type ScrollPosition } from './scrollPosition';
 import { useFling } from './useFling';
@@ -43,43 +44,58 @@ export function VisibleRows<Item>({ snapshot, grid, position, renderItem }: Prop
     position,
     (y) => Math.max(0, Math.round(y / lineHeight / stride)) * stride,
   );
+  const isFlinging = useFling(position);
   // In a grid the covers are what the listener looks for.
-  const coversWait = useFling(position) && columns === 1;
+  const coversWait = isFlinging && columns === 1;
   const from = Math.max(0, Math.min(topLine, lines) - Math.ceil(OVERSCAN / lineHeight)) * columns;
   const to = Math.min(
     snapshot.count,
     (topLine + Math.ceil(height / lineHeight) + stride) * columns,
   );
   const read = usePages(snapshot, from, Math.min(snapshot.count, to + LINES_AHEAD * columns));
-  const items = read.slice(0, Math.max(0, to - from));
-  useCoversAhead(coversWait ? [] : read.slice(items.length));
+  useCoversAhead(coversWait ? [] : read.slice(Math.max(0, to - from)));
+  const [focusedKey, setFocusedKey] = useState<number>();
+  const cells = useCells({ from, to, isFlinging }, focusedKey);
   return (
     <View style={{ height: lines * lineHeight, marginHorizontal: margin }}>
       <CoversWaitContext value={coversWait}>
-        {items.map(
-          (item, offset) =>
+        {cells.map(({ key, index }) => {
+          const item = read[index - from];
+          return (
             item !== undefined && (
               <Cell
-                key={from + offset}
+                key={key}
+                cellKey={key}
                 item={item}
-                index={from + offset}
+                index={index}
                 columns={columns}
                 lineHeight={lineHeight}
                 itemSize={itemSize}
                 renderItem={renderItem}
+                onFocus={setFocusedKey}
               />
-            ),
-        )}
+            )
+          );
+        })}
       </CoversWaitContext>
     </View>
   );
 }
 
-function Cell<Item>(props: Grid & { item: Item; index: number; renderItem: RenderItem<Item> }) {
-  const { item, index, columns, lineHeight, itemSize, renderItem } = props;
+interface CellProps<Item> extends Grid {
+  cellKey: number;
+  item: Item;
+  index: number;
+  renderItem: RenderItem<Item>;
+  onFocus: (cellKey: number) => void;
+}
+
+function Cell<Item>(props: CellProps<Item>) {
+  const { cellKey, item, index, columns, lineHeight, itemSize, renderItem, onFocus } = props;
   const width = 100 / columns;
   return (
     <View
+      onFocus={() => onFocus(cellKey)}
       style={[
         styles.cell,
         {
