@@ -69,12 +69,11 @@ test('a folder that is removed and put back brings its favorites with it', async
   await app.expectSounding('Terminus');
 });
 
-/** Runs in the page: one file's bytes never arrive, which holds a scan in its middle. */
+/** Runs in the page: one file is never opened by its worker, which holds a scan in its middle. */
 function stallOneFile() {
-  const { getFileHandle } = FileSystemDirectoryHandle.prototype;
-  FileSystemDirectoryHandle.prototype.getFileHandle = function (name, options) {
-    const stalls = name === 'Slow.mp3' && !options?.create;
-    return stalls ? new Promise(() => undefined) : getFileHandle.call(this, name, options);
+  const { postMessage } = Worker.prototype;
+  Worker.prototype.postMessage = function (message, transfer) {
+    if (message.argumentList?.[0]?.value !== 'Slow.mp3') postMessage.call(this, message, transfer);
   };
 }
 
@@ -126,6 +125,7 @@ test('an untidy folder: odd names play, and what is wrong or left out is shown',
   const folder = folderOf('music', [
     { path: '100% #1/x%20y.mp3', title: 'Odd Name', album: 'Large', cover: largeCover() },
     { path: 'Ringtones/Ring.mp3' },
+    { path: `${'in/'.repeat(33)}Deep.mp3` },
   ]);
   writeFileSync(path.join(folder, 'Download.mp3'), '<html>');
   await app.startWith(folder);
@@ -138,8 +138,9 @@ test('an untidy folder: odd names play, and what is wrong or left out is shown',
   await app.expectSounding('x%20y');
 
   await app.open('/settings');
-  await button(page, 'Files with problems, 1').click();
+  await button(page, 'Files with problems, 2').click();
   await expect(page.getByText('“Download.mp3” holds no audio')).toBeVisible();
+  await expect(page.getByText('lies more than 32 folders deep')).toBeVisible();
   await expectAccessible(page);
   await page.keyboard.press('Escape');
 

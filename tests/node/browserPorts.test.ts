@@ -6,7 +6,7 @@ import {
   secretStoreContract,
 } from '../contracts/storage';
 import { clockContract } from '../contracts/system';
-import { runBlobWorkerHere } from './sameThreadWorker';
+import { runFileWorkerHere } from './sameThreadWorker';
 
 // The browser tests use these adapters in Chromium. Here the few calls that Node lacks are faked.
 const pictures = new Map();
@@ -21,7 +21,7 @@ jest.doMock('idb-keyval', () => ({
   set: async (name, picture) => void pictures.set(name, picture),
 }));
 beforeEach(() => pictures.clear());
-runBlobWorkerHere();
+runFileWorkerHere();
 jest.doMock('browser-fs-access', () => ({
   fileOpen: async () => toPick.shift() ?? Promise.reject(new DOMException('', 'AbortError')),
 }));

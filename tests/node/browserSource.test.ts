@@ -1,8 +1,8 @@
 import { resolveObjectURL } from 'node:buffer';
 import { musicSourceContract } from '../../src/core/library/testing/musicSourceContract';
-import { runBlobWorkerHere } from './sameThreadWorker';
+import { runFileWorkerHere } from './sameThreadWorker';
 
-runBlobWorkerHere();
+runFileWorkerHere();
 
 // The browser tests run this adapter over Chromium's own handles. Those cannot lose their permission.
 jest.doMock('idb-keyval', () => {

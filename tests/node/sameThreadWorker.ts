@@ -1,9 +1,9 @@
-/** Node has no web workers, so the Blob worker's code runs on the test's own thread. */
-export function runBlobWorkerHere() {
-  jest.doMock('../../src/platform/library/blobs', () => {
+/** Node has no web workers, so the file worker's code runs on the test's own thread. */
+export function runFileWorkerHere() {
+  jest.doMock('../../src/platform/library/fileWorker', () => {
     const expose = jest.fn();
-    jest.doMock('comlink', () => ({ expose, transfer: (value) => value }));
-    jest.requireActual('../../src/platform/library/blobs.worker');
-    return { blobs: expose.mock.lastCall[0] };
+    jest.doMock('comlink', () => ({ ...jest.requireActual('comlink'), expose }));
+    jest.requireActual('../../src/platform/library/files.worker');
+    return { fileWorker: expose.mock.lastCall[0] };
   });
 }

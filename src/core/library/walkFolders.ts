@@ -23,7 +23,7 @@ export const isAudioPath = (path: string) =>
 /** Lists a source that is a tree of folders. The uri of each file is its path. */
 export async function walkFolders(
   entriesOf: (folder: string) => Promise<FolderEntry[]>,
-  listing: Listing,
+  listing: Pick<Listing, 'add' | 'skipFolder'>,
 ): Promise<void> {
   const stampOf = (file: FileEntry) => file.stamp().catch(() => null);
 

@@ -3,6 +3,7 @@ import { COVER_JPEG_QUALITY, type PictureSize } from '../../core/library/coverSt
 import { mimeTypeOf } from '../../core/library/tags/fileType';
 
 const pictures = createStore('covers', 'pictures');
+const urls = new Map<string, string>();
 
 async function shrink(picture: Blob, { width, height }: PictureSize): Promise<Blob> {
   const bitmap = await createImageBitmap(picture, {
@@ -20,4 +21,8 @@ export async function savePicture(name: string, bytes: Uint8Array, shrinkTo: Pic
   await set(name, shrinkTo ? await shrink(original, shrinkTo) : original, pictures);
 }
 
-export const loadPicture = (name: string) => get<Blob>(name, pictures);
+export async function pictureUrl(name: string): Promise<string | null> {
+  const picture = urls.has(name) ? undefined : await get<Blob>(name, pictures);
+  if (picture && !urls.has(name)) urls.set(name, URL.createObjectURL(picture));
+  return urls.get(name) ?? null;
+}

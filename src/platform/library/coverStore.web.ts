@@ -1,16 +1,7 @@
 import { isRemoteArtwork, type CoverStore } from '../../core/library/coverStore';
-import { blobs } from './blobs';
-import { loadPicture } from './browserPictures';
+import { fileWorker } from './fileWorker';
 
-export function createCoverStore(): CoverStore {
-  const urls = new Map<string, string>();
-  return {
-    save: (name, picture, shrinkTo) => blobs.savePicture(name, picture, shrinkTo),
-    async urlOf(artwork) {
-      if (isRemoteArtwork(artwork)) return artwork;
-      const picture = urls.has(artwork) ? undefined : await loadPicture(artwork);
-      if (picture && !urls.has(artwork)) urls.set(artwork, URL.createObjectURL(picture));
-      return urls.get(artwork) ?? null;
-    },
-  };
-}
+export const createCoverStore = (): CoverStore => ({
+  save: (name, picture, shrinkTo) => fileWorker.savePicture(name, picture, shrinkTo),
+  urlOf: async (artwork) => (isRemoteArtwork(artwork) ? artwork : fileWorker.pictureUrl(artwork)),
+});

@@ -1,3 +1,4 @@
+import { proxy } from 'comlink';
 import { createStore, get, set } from 'idb-keyval';
 import { Emitter } from '../../core/emitter';
 import {
@@ -5,9 +6,8 @@ import {
   type AudioFormat,
   type MusicSource,
 } from '../../core/library/musicSource';
-import { walkFolders } from '../../core/library/walkFolders';
-import { blobs } from './blobs';
 import { openChoice, pickFolder, type Choice, type ChosenFolder } from './browserFolder';
+import { fileWorker } from './fileWorker';
 
 const MEDIA_TYPES: Record<AudioFormat, string> = {
   mp3: 'audio/mpeg',
@@ -21,6 +21,16 @@ const MEDIA_TYPES: Record<AudioFormat, string> = {
   wma: 'audio/x-ms-wma',
 };
 
+function openOnBothThreads(choice: Choice): ChosenFolder {
+  // The worker takes calls in order, so launch need not wait for it to start.
+  void fileWorker.setFolder(choice);
+  return openChoice(choice);
+}
+
+function unavailable(error: Error): never {
+  throw new FileUnavailable(error.name === 'NotAllowedError' ? 'denied' : 'missing');
+}
+
 /** A folder that the listener chooses once. Its files are read where they lie. */
 export function createMusicSource(): MusicSource {
   const saved = createStore('music-folder', 'choice');
@@ -28,13 +38,13 @@ export function createMusicSource(): MusicSource {
   const granted = new Emitter<void>();
   let chosen: Promise<ChosenFolder | undefined> | undefined;
   const current = () =>
-    (chosen ??= get<Choice>('folder', saved).then((choice) => choice && openChoice(choice)));
+    (chosen ??= get<Choice>('folder', saved).then((choice) => choice && openOnBothThreads(choice)));
 
   async function choose() {
     const choice = await pickFolder();
     if (!choice) return;
     await set('folder', choice, saved);
-    chosen = Promise.resolve(openChoice(choice));
+    chosen = Promise.resolve(openOnBothThreads(choice));
   }
 
   /** A restart can cost the permission. The tap that starts a song may ask for it again. */
@@ -44,12 +54,10 @@ export function createMusicSource(): MusicSource {
     if (await folder.askToRead().catch(() => false)) granted.emit();
   }
 
-  async function fileAt(path: string): Promise<File> {
+  async function requireFolder(): Promise<ChosenFolder> {
     const folder = await current();
     if (!folder) throw new FileUnavailable('denied');
-    return folder.file(path).catch((error: Error) => {
-      throw new FileUnavailable(error.name === 'NotAllowedError' ? 'denied' : 'missing');
-    });
+    return folder;
   }
 
   return {
@@ -66,22 +74,24 @@ export function createMusicSource(): MusicSource {
     onAccessGranted: granted.subscribe,
     addMusic: choose,
     async list(listing) {
-      const folder = await current();
-      if (!folder) throw new FileUnavailable('denied');
-      await walkFolders(folder.entriesOf, listing);
+      await requireFolder();
+      const skipped = await fileWorker.list(proxy(listing.add));
+      for (const [path, reason] of skipped) listing.skipFolder(path, reason);
     },
     async read({ uri }) {
-      const file = await fileAt(uri);
+      await requireFolder();
+      const { id, size } = await fileWorker.open(uri).catch(unavailable);
       return {
-        size: file.size,
+        size,
         read: async (position, length) =>
-          new Uint8Array(await blobs.readRange(file, position, length)),
-        close: () => undefined,
+          new Uint8Array(await fileWorker.read(id, position, length)),
+        close: () => void fileWorker.close(id),
       };
     },
     async open({ uri }) {
       await regainAccess();
-      const url = URL.createObjectURL(await fileAt(uri));
+      const folder = await requireFolder();
+      const url = URL.createObjectURL(await folder.file(uri).catch(unavailable));
       return { url, release: () => URL.revokeObjectURL(url) };
     },
     canPlay: (format) => probe.canPlayType(MEDIA_TYPES[format]) !== '',

@@ -163,6 +163,16 @@ describe('nothing is marked missing by a scan that', () => {
     expect(folder.told).toEqual([]);
   });
 
+  test('is cancelled while a source on another thread lists, and shows no error', async () => {
+    const folder = await withOneFileGone();
+    folder.source.list = (listing) => {
+      folder.scanner.cancel();
+      return listing.add([]).catch((error) => Promise.reject(structuredClone(error)));
+    };
+    expect(await folder.rescan()).toEqual(folder.ids);
+    expect(folder.told).toEqual([]);
+  });
+
   test('cannot store a new song; the next scan makes up for it', async () => {
     const folder = await withOneFileGone();
     const sql = (script: string) => folder.db.write([], (tx) => tx.exec(script));

@@ -101,7 +101,8 @@ export class Scan {
 
   private async list(survey: Survey): Promise<void> {
     let wantsFirstSongs = survey.isFirstScan;
-    let ownFailure = false;
+    // Kept here, because an error comes back from a worker without its class.
+    let ownFailure: Error | undefined;
     const add = async (files: ListedFile[]) => {
       await this.pace.breathe();
       survey.add(files);
@@ -113,15 +114,15 @@ export class Scan {
     await this.deps.source
       .list({
         add: (files) =>
-          add(files).catch((error: unknown) => {
-            ownFailure = true;
+          add(files).catch((error: Error) => {
+            ownFailure = error;
             throw error;
           }),
         lastPathOf: (uri, stamp) => survey.lastPathOf(uri, stamp),
         skipFolder: (path, reason) => survey.skippedFolders.push({ path, stamp: null, reason }),
       })
       .catch(async (error: unknown) => {
-        if (ownFailure) throw error;
+        if (ownFailure) throw ownFailure;
         await this.checkAccess();
         throw new ScanStopped('folderUnreadable');
       });
