@@ -2,7 +2,7 @@ import { execFileSync } from 'node:child_process';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 import open from 'open';
-import { STAND_IN_PORT } from '../src/platform/spotify/standIn';
+import { STAND_IN_PORT } from './spotify-stand-in/service';
 import { SpotifyStandIn } from './spotify-stand-in/standIn';
 import { buildWeb } from './web/buildWeb';
 import { serve } from './web/serve';

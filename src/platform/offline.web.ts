@@ -4,8 +4,7 @@
  * next launch. Only the tab that holds the database may call this.
  */
 export function keepAvailableOffline(): void {
-  const isRelease = !__DEV__ && !process.env.EXPO_PUBLIC_SPOTIFY_STAND_IN;
-  if (!isRelease || !('serviceWorker' in navigator)) return;
+  if (__DEV__ || !('serviceWorker' in navigator)) return;
 
   let untouched = true;
   for (const type of ['pointerdown', 'keydown', 'click']) {

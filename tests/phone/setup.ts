@@ -12,4 +12,6 @@ jest.mock(
 process.env.RNTL_SKIP_AUTO_DETECT_FAKE_TIMERS = 'true';
 process.env.RNTL_SKIP_AUTO_CLEANUP = 'true';
 
-process.env.EXPO_PUBLIC_SPOTIFY_STAND_IN = '1';
+jest.mock('../../src/platform/spotify/service', () =>
+  jest.requireActual('../../tools/spotify-stand-in/service'),
+);

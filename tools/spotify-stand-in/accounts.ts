@@ -1,5 +1,5 @@
 import { createHash, randomBytes } from 'node:crypto';
-import { STAND_IN_CLIENT_ID } from '../../src/platform/spotify/standIn';
+import { STAND_IN_CLIENT_ID } from './service';
 import { consentPage } from './pages';
 import { apiError, FAILURES, json, oauthError, redirect, text, type Reply } from './replies';
 

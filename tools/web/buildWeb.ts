@@ -8,7 +8,7 @@ const ROOT = path.resolve(__dirname, '../..');
 const INPUTS = [
   '{src,modules,assets,public}/**/*.*',
   '{index.ts,app.config.ts,metro.config.js,package-lock.json,.env,.env.local}',
-  'tools/web/buildWeb.ts',
+  'tools/{web/buildWeb,spotify-stand-in/service}.ts',
 ];
 
 /** Only the `standIn` build can be pointed at the Spotify stand-in; tests and the demo use it. */
@@ -64,7 +64,7 @@ export async function buildWeb(name: BuildName): Promise<string> {
       NODE_ENV: 'production',
       EXPO_NO_TELEMETRY: '1',
       EXPO_OFFLINE: '1',
-      EXPO_PUBLIC_SPOTIFY_STAND_IN: BUILDS[name].standIn,
+      SPOTIFY_STAND_IN: BUILDS[name].standIn,
     },
   });
   if (name === 'release') await writeServiceWorker(directory);

@@ -7,8 +7,8 @@ declare global {
   var spotifyStandInOrigin: string | undefined;
 }
 
-/** Only a build made for the stand-in calls this. */
-export function standInService() {
+/** Replaces `src/platform/spotify/service.ts` in tests and the demo. */
+export function spotifyService() {
   const origin = globalThis.spotifyStandInOrigin ?? `http://127.0.0.1:${STAND_IN_PORT}`;
   if (!/^http:\/\/127\.0\.0\.1:\d+$/.test(origin)) {
     throw new Error(`The Spotify stand-in must be at http://127.0.0.1:PORT, not at ${origin}.`);
