@@ -72,6 +72,8 @@ const phone = (platform) => ({
 
 module.exports = {
   testTimeout: 60_000,
+  // The default leaves one core idle, which on two doubles the time.
+  maxWorkers: '100%',
   projects: [
     {
       displayName: 'core',

@@ -4,14 +4,21 @@ import path from 'node:path';
 
 export type LaunchOptions = NonNullable<Parameters<typeof chromium.launchPersistentContext>[1]>;
 
-/** `CHROMIUM`, then the PATH; failing both, Playwright looks for its own download. */
-const executablePath =
-  process.env.CHROMIUM ??
-  ['chromium', 'chromium-browser', 'google-chrome']
+const onPath = (...names: string[]) =>
+  names
     .flatMap((name) =>
       (process.env.PATH ?? '').split(path.delimiter).map((dir) => path.join(dir, name)),
     )
     .find(existsSync);
+
+/** `CHROMIUM`, then the PATH; failing both, Playwright looks for its own download. */
+const executablePath =
+  process.env.CHROMIUM ?? onPath('chromium', 'chromium-browser', 'google-chrome');
+
+/** The same engine without the browser around it, a fifth quicker. It cannot install an app. */
+export const HEADLESS_SHELL = {
+  executablePath: process.env.CHROMIUM ?? onPath('chromium-headless-shell') ?? executablePath,
+};
 
 const PHONE = { viewport: { width: 390, height: 844 }, hasTouch: true };
 export const DESKTOP = { viewport: { width: 1280, height: 800 }, hasTouch: false };

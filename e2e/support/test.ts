@@ -3,7 +3,7 @@ import { test as base, expect, type Page } from '@playwright/test';
 import { buildDirectory } from '../../tools/web/buildWeb';
 import { serve } from '../../tools/web/serve';
 import { BrowserApp } from './browserApp';
-import type { LaunchOptions } from './chromium';
+import { HEADLESS_SHELL, type LaunchOptions } from './chromium';
 
 export { expect };
 
@@ -28,7 +28,7 @@ export const test = base.extend<Fixtures, { appUrl: string }>({
     { scope: 'worker' },
   ],
   app: async ({ appUrl, browserOptions, expectedConsole }, provide, info) => {
-    const app = await new BrowserApp(appUrl, browserOptions).launch();
+    const app = await new BrowserApp(appUrl, { ...HEADLESS_SHELL, ...browserOptions }).launch();
     await provide(app);
     if (info.status !== 'passed') {
       await app.page.screenshot({ path: info.outputPath('failure.png') }).catch(() => undefined);
