@@ -151,17 +151,17 @@ test('at double speed the pitch is kept, in the next song too', async ({ app, sp
 test('one song follows another with hardly a gap', async ({ app, speaker }) => {
   await playFromAlbum(app, 'Sines', 'Loud Master');
   await openPlayer(app);
+  // The level counts too, because a nearly silent frame can read as any pitch.
+  const isFullOf = (tone) => (frame) =>
+    frame.hertz === tone.hertz && decibels(frame) > ALBUM_GAIN_DB - 1;
   const gapsMs = [];
   for (const [at, next] of TONES.slice(1).entries()) {
     await expectTone(speaker, TONES[at].hertz, ALBUM_GAIN_DB);
     await seekTo(app, 58);
     await expectTone(speaker, next.hertz, ALBUM_GAIN_DB);
-    const lastOf = speaker.frames.findLastIndex(
-      (frame) => frame.hertz === TONES[at].hertz && decibels(frame) > ALBUM_GAIN_DB - 1,
-    );
-    const firstOfNext = speaker.frames
-      .slice(lastOf + 1)
-      .findIndex((frame) => frame.hertz === next.hertz);
+    const lastOf = speaker.frames.findLastIndex(isFullOf(TONES[at]));
+    const firstOfNext = speaker.frames.slice(lastOf + 1).findIndex(isFullOf(next));
+    expect(Math.min(lastOf, firstOfNext)).not.toBe(-1);
     gapsMs.push(firstOfNext * FRAME_MS);
   }
   console.log(`Gaps between songs, in ms: ${gapsMs.join(', ')}`);
