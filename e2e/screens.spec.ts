@@ -129,6 +129,8 @@ test('lyrics from an .lrc file open at the line being sung, and follow the song'
 test('the hands-busy view keeps the screen on, and its buttons are huge either way up', async ({
   app,
 }) => {
+  // Browsers grant this unasked; the headless shell does not.
+  await app.context.grantPermissions(['screen-wake-lock']);
   await app.context.addInitScript(() => {
     const request = navigator.wakeLock.request.bind(navigator.wakeLock);
     navigator.wakeLock.request = async (type) => (window.screenLock = await request(type));
