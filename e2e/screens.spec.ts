@@ -40,6 +40,10 @@ test('acceptance 7: a playlist keeps a dragged order, and can be deleted', async
   const dragged = ['Harbor Lights', 'Blue Hour', 'First Ferry'];
   await expect.poll(() => songOrder(app)).toEqual(dragged);
 
+  // A drop shows before it is stored. Opened again, the list shows only what is stored.
+  await app.button('Back').click();
+  await app.button('Run, 3 songs').click();
+  await expect.poll(() => songOrder(app)).toEqual(dragged);
   await app.restart(new URL(app.page.url()).pathname);
   await expect.poll(() => songOrder(app)).toEqual(dragged);
   await expectAccessible(app.page);
