@@ -7,6 +7,8 @@ interface Point {
 
 /** Short enough that a drag passes over every row on its way, as a finger does. */
 const STEP_PX = 12;
+/** Gesture Handler takes a finger for stopped after 40 ms, which a busy machine must not cause. */
+const LONGEST_STEP_MS = 35;
 
 /** Waits until the element has stopped moving and nothing covers it. */
 async function centreOf(element: Locator): Promise<Point> {
@@ -28,8 +30,14 @@ export async function touchDragBy(
   const { x = 0, y = 0 } = offset;
   const start = await centreOf(element);
   const input = await page.context().newCDPSession(page);
+  let touchedAt = Date.now();
   const touch = async (type: 'touchStart' | 'touchMove' | 'touchEnd', ...touchPoints: Point[]) => {
-    await input.send('Input.dispatchTouchEvent', { type, touchPoints });
+    touchedAt = Math.min(Date.now(), type === 'touchMove' ? touchedAt + LONGEST_STEP_MS : Infinity);
+    await input.send('Input.dispatchTouchEvent', {
+      type,
+      touchPoints,
+      timestamp: touchedAt / 1000,
+    });
     await page.evaluate(() => new Promise(requestAnimationFrame));
   };
 
