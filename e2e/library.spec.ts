@@ -170,6 +170,11 @@ test('a browser without folder handles keeps the picked files across a restart',
   await button(app.page, /^Music folder/).click();
   await (await chooser).setFiles(folderOf('Picked', onAlbums('Night Bus')));
   await expect(button(app.page, 'Music folder, Picked')).toBeVisible();
+  // Quitting in mid-scan is another test's subject.
+  await app.button('Back').click();
+  await segment(app.page, 'Library');
+  await expect(song(app.page, 'Blue Hour')).toBeVisible();
+  await expect(app.page.locator('[aria-busy=true]')).toHaveCount(0);
 
   await app.restart('/library');
   await song(app.page, 'Blue Hour').click();

@@ -8,9 +8,6 @@ import { copyToMusicFolder, installFolderPicker } from './musicFolder';
 import { SAMPLE_MUSIC } from './paths';
 import { installSpeechRecognition } from './speech';
 
-/** SQLite's storage says this as it clears a journal that quitting left half made or half deleted. */
-const JOURNAL_CLEARED = 'Disassociating file with bad digest.';
-
 /** The app in a Chromium profile of its own. */
 export class BrowserApp {
   context!: BrowserContext;
@@ -27,12 +24,10 @@ export class BrowserApp {
 
   /** Starts the browser on an empty page of the app's origin. */
   async launch() {
-    const hasQuitBefore = this.context !== undefined;
     this.context = await launchChromium(this.profile, { baseURL: this.url, ...this.options });
     this.context.setDefaultTimeout(20_000);
     this.context.on('weberror', (event) => this.consoleProblems.push(String(event.error().stack)));
     this.context.on('console', (message) => {
-      if (hasQuitBefore && message.text() === JOURNAL_CLEARED) return;
       if (['error', 'warning'].includes(message.type())) this.consoleProblems.push(message.text());
     });
     for (const script of [installAudioProbe, installFolderPicker, installSpeechRecognition]) {
